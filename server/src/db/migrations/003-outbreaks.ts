@@ -1,0 +1,50 @@
+import type { OutbreakPathogen, WorldArea } from '@tidemark/core';
+import { sql, type Generated, type Kysely } from 'kysely';
+
+export interface OutbreakTables {
+  outbreakReports: {
+    /** Derived from the link, so that a report in two feeds is stored once. */
+    id: string;
+    sourceId: string;
+    sourceName: string;
+    sourceUrl: string | null;
+    title: string;
+    summary: string;
+    language: string;
+    isHeadlineOnly: boolean;
+    country: string | null;
+    area: WorldArea | null;
+    pathogens: OutbreakPathogen[];
+    isBirdFlu: boolean;
+    publishedAt: Date;
+    /** Incremented by each update, so that API processes can detect it. */
+    revision: Generated<number>;
+  };
+}
+
+export const up = async (db: Kysely<unknown>): Promise<void> => {
+  await db.schema
+    .createTable('outbreak_reports')
+    .addColumn('id', 'text', column => column.primaryKey())
+    .addColumn('source_id', 'text', column => column.notNull())
+    .addColumn('source_name', 'text', column => column.notNull())
+    .addColumn('source_url', 'text', column =>
+      column.check(sql`source_url like 'https://%'`),
+    )
+    .addColumn('title', 'text', column => column.notNull())
+    .addColumn('summary', 'text', column => column.notNull())
+    .addColumn('language', 'text', column => column.notNull())
+    .addColumn('is_headline_only', 'boolean', column => column.notNull())
+    .addColumn('country', 'text')
+    .addColumn('area', 'text')
+    .addColumn('pathogens', sql`text[]`, column => column.notNull())
+    .addColumn('is_bird_flu', 'boolean', column => column.notNull())
+    .addColumn('published_at', 'timestamptz', column => column.notNull())
+    .addColumn('revision', 'integer', column => column.notNull().defaultTo(1))
+    .execute();
+  await db.schema
+    .createIndex('outbreak_reports_published_at')
+    .on('outbreak_reports')
+    .column('published_at')
+    .execute();
+};
