@@ -1,0 +1,106 @@
+import {
+  buildRecord,
+  computeBaseScore,
+  INPUT_KINDS,
+  isFresh,
+  MAX_SCORE,
+  type CalendarDate,
+  type InputScores,
+} from '@tidemark/core';
+import { hasEarlySignal } from './earlySignal';
+import type { InputFigures, InputSeries, ScoredFigure } from './figure.types';
+import { computeTrend } from './trend';
+import type { BlendedWeek, UnconfirmedWeek } from './week.types';
+import { findLatest, getWeekDate } from './weekIndex';
+
+const MAX_CARRIED_WEEKS = 2;
+/** An input that has been absent for longer has stopped rather than paused. */
+const MAX_IMPUTED_WEEKS = 8;
+
+/**
+ * Each input's figure of the week, or else an earlier one that was still fresh
+ * when the last of them was published. The result does not depend on today.
+ */
+const findFiguresInUse = (
+  inputs: InputSeries,
+  weekIndex: number,
+): InputFigures => {
+  const latest = buildRecord(INPUT_KINDS, kind =>
+    findLatest(inputs[kind], weekIndex, MAX_CARRIED_WEEKS),
+  );
+  let lastPublishedOn: CalendarDate = '';
+  for (const kind of INPUT_KINDS) {
+    const publishedOn = latest[kind]?.figure.publishedOn;
+    if (publishedOn && publishedOn > lastPublishedOn) {
+      lastPublishedOn = publishedOn;
+    }
+  }
+  return buildRecord(INPUT_KINDS, kind => {
+    const figure = latest[kind]?.figure;
+    const isInUse =
+      figure &&
+      (figure.weekIndex === weekIndex || isFresh(figure, lastPublishedOn));
+    return isInUse ? latest[kind] : undefined;
+  });
+};
+
+/** The expired figure's score, moved as far as the other inputs have since. */
+const imputeScore = (
+  expired: ScoredFigure,
+  inputs: InputSeries,
+  { scores, baseScore }: BlendedWeek,
+): number => {
+  const earlierScores = buildRecord(INPUT_KINDS, kind =>
+    scores[kind] === null
+      ? null
+      : findLatest(inputs[kind], expired.figure.weekIndex, MAX_CARRIED_WEEKS)
+          ?.score ?? null,
+  );
+  const change = baseScore - (computeBaseScore(earlierScores) ?? baseScore);
+  return Math.min(MAX_SCORE, Math.max(0, expired.score + change));
+};
+
+const imputeExpiredInputs = (
+  inputs: InputSeries,
+  weekIndex: number,
+  blend: BlendedWeek,
+): InputScores =>
+  buildRecord(INPUT_KINDS, kind => {
+    if (blend.scores[kind] !== null) {
+      return blend.scores[kind];
+    }
+    const expired = findLatest(inputs[kind], weekIndex, MAX_IMPUTED_WEEKS);
+    return expired ? imputeScore(expired, inputs, blend) : null;
+  });
+
+/** At least one input must have a figure for `weekIndex` itself. */
+export const blendWeek = (
+  inputs: InputSeries,
+  weekIndex: number,
+): UnconfirmedWeek => {
+  const figures = findFiguresInUse(inputs, weekIndex);
+  const scores = buildRecord(INPUT_KINDS, kind => figures[kind]?.score ?? null);
+  const sourceDates: BlendedWeek['sourceDates'] = {};
+  for (const kind of INPUT_KINDS) {
+    if (figures[kind]) {
+      sourceDates[kind] = figures[kind].figure.publishedOn;
+    }
+  }
+  const blend: BlendedWeek = {
+    date: getWeekDate(weekIndex),
+    scores,
+    baseScore: computeBaseScore(scores)!,
+    sourceDates,
+    trend: computeTrend(figures),
+    hasEarlySignal: hasEarlySignal(inputs, figures),
+  };
+  return {
+    blend,
+    carriedWeekCounts: buildRecord(INPUT_KINDS, kind =>
+      figures[kind] ? weekIndex - figures[kind].figure.weekIndex : null,
+    ),
+    imputedScore: computeBaseScore(
+      imputeExpiredInputs(inputs, weekIndex, blend),
+    )!,
+  };
+};

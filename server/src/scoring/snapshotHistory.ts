@@ -1,0 +1,89 @@
+import {
+  buildRecord,
+  INPUT_KINDS,
+  isFresh,
+  MAX_SNAPSHOT_WEEKS,
+  type CalendarDate,
+  type InputKind,
+  type LevelChange,
+} from '@tidemark/core';
+import { blendWeek } from './blend';
+import { confirmWeeks } from './confirmation';
+import type { InputCandidates } from './figure.types';
+import { describeInputs } from './inputDetails';
+import { selectFigures } from './selection';
+import type { SnapshotHistory } from './week.types';
+
+export type ConfirmedChange = Pick<
+  LevelChange,
+  'date' | 'fromLevel' | 'toLevel'
+>;
+
+export interface HistoryUpdate {
+  history: SnapshotHistory;
+  change?: ConfirmedChange;
+}
+
+/** The inputs of the newest week that have not expired on `today`. */
+export const listFreshInputs = (
+  { weeks, inputs }: SnapshotHistory,
+  today: CalendarDate,
+): InputKind[] =>
+  INPUT_KINDS.filter(kind => {
+    const detail = inputs[kind];
+    const isInUse = weeks.at(-1)?.blend.sourceDates[kind] !== undefined;
+    return detail && isInUse && isFresh(detail, today);
+  });
+
+/** One net change, however many weeks arrived; none while the data is expired. */
+const findChange = (
+  history: SnapshotHistory,
+  today: CalendarDate,
+): ConfirmedChange | undefined => {
+  const { weeks, announcedLevel: fromLevel } = history;
+  const toLevel = weeks.at(-1)!.confirmation.confirmedLevel;
+  if (toLevel === fromLevel || listFreshInputs(history, today).length === 0) {
+    return undefined;
+  }
+  const lastOtherIndex = weeks.findLastIndex(
+    week => week.confirmation.confirmedLevel !== toLevel,
+  );
+  return { date: weeks[lastOtherIndex + 1]!.blend.date, fromLevel, toLevel };
+};
+
+/**
+ * Rescores one region and pathogen, continuing from `stored`. Without `stored`
+ * there is no change to report. Null when no week has a score.
+ */
+export const updateSnapshotHistory = (
+  candidates: InputCandidates,
+  stored: SnapshotHistory | undefined,
+  today: CalendarDate,
+): HistoryUpdate | null => {
+  const inputs = buildRecord(INPUT_KINDS, kind =>
+    selectFigures(candidates[kind]),
+  );
+  const weekIndexes = [
+    ...new Set(INPUT_KINDS.flatMap(kind => [...inputs[kind].keys()])),
+  ].sort((first, second) => first - second);
+  const weeks = confirmWeeks(
+    weekIndexes
+      .slice(-MAX_SNAPSHOT_WEEKS)
+      .map(weekIndex => blendWeek(inputs, weekIndex)),
+    stored?.weeks ?? [],
+  );
+  const newest = weeks.at(-1);
+  if (!newest) {
+    return null;
+  }
+  const history: SnapshotHistory = {
+    weeks,
+    inputs: describeInputs(inputs),
+    announcedLevel:
+      stored?.announcedLevel ?? newest.confirmation.confirmedLevel,
+  };
+  const change = findChange(history, today);
+  return change
+    ? { history: { ...history, announcedLevel: change.toLevel }, change }
+    : { history };
+};
