@@ -47,8 +47,6 @@ export interface SeriesDescription {
 export interface DownloadOptions {
   /** Set for a page of a larger result, which a 304 would leave incomplete. */
   unconditional?: boolean;
-  /** PEM certificates to trust in addition to Node's own. */
-  extraCertificates?: string[];
 }
 
 /**
@@ -76,6 +74,8 @@ export interface Source extends SourceInfo {
   scope: 'national' | 'continental' | 'worldwide';
   /** Each release replaces the whole history, so older releases are not scored. */
   restatesHistory?: boolean;
+  /** `read` returns only the weeks that are not in `storedPeriodEnds`. */
+  isIncremental?: boolean;
   /** What the reader has been run against. */
   verification: 'recording' | 'excerpt' | 'description';
   series: readonly SeriesDescription[];

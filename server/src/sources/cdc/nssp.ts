@@ -1,0 +1,68 @@
+import { PATHOGENS, type Pathogen } from '@tidemark/core';
+import { defineSource, describeSeries } from '../defineSource';
+import type { Row } from '../parsing/row';
+import {
+  describeDataset,
+  NATION_AND_STATES,
+  parseWeekEnd,
+  REGION_BY_NAME,
+} from './publisher';
+import { readSocrata } from './socrata';
+
+const DATASET_ID = 'rdmq-nq56';
+
+const COLUMN_SUFFIXES: Record<Pathogen, string> = {
+  flu: 'influenza',
+  rsv: 'rsv',
+  covid: 'covid',
+};
+
+const getShareColumn = (pathogen: Pathogen) =>
+  `percent_visits_${COLUMN_SUFFIXES[pathogen]}`;
+const getTrendColumn = (pathogen: Pathogen) =>
+  `ed_trends_${COLUMN_SUFFIXES[pathogen]}`;
+
+const COLUMNS = ['week_end', 'geography', ...PATHOGENS.map(getShareColumn)];
+
+const CLAUSES = {
+  $select: [...COLUMNS, 'county', ...PATHOGENS.map(getTrendColumn)].join(),
+  $where: "county='All'",
+  $order: 'week_end,geography',
+};
+
+const parseRow = (row: Row) => {
+  const regionId = REGION_BY_NAME.get(row.getText('geography'));
+  // A state that sends no data appears with three zeros.
+  if (
+    !regionId ||
+    PATHOGENS.every(pathogen => !row.getNumber(getShareColumn(pathogen)))
+  ) {
+    return [];
+  }
+  const periodEnd = parseWeekEnd(row.getText('week_end'));
+  return PATHOGENS.filter(
+    pathogen => row.getText(getTrendColumn(pathogen)) !== 'data unavailable',
+  ).map(pathogen => ({
+    regionId,
+    metric: pathogen,
+    periodEnd,
+    value: row.getNumber(getShareColumn(pathogen)),
+  }));
+};
+
+export const cdcNssp = defineSource({
+  ...describeDataset(DATASET_ID, 'NSSP'),
+  id: 'cdc-nssp',
+  name: 'CDC NSSP emergency department visits',
+  lagDays: 4,
+  series: describeSeries(NATION_AND_STATES, PATHOGENS, {
+    role: 'underreport',
+    unit: 'emergencyVisitPercent',
+  }),
+  read: context =>
+    readSocrata(
+      context,
+      { datasetId: DATASET_ID, clauses: CLAUSES },
+      { columns: COLUMNS, where: { county: 'All' }, parseRow },
+    ),
+});

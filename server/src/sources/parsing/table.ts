@@ -1,0 +1,159 @@
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse } from 'csv-parse';
+import { InvalidReleaseError } from '../errors';
+import type { ReadContext } from '../source.types';
+import { MAX_RECORD_BYTES } from './limits';
+import { createRow, normalizeText, quoteText } from './row';
+import { createRowCollector, type RowFormat } from './rowCollector';
+
+interface TableFormat<Value> extends RowFormat<Value> {
+  delimiter?: string;
+  /** Read as empty when the header lacks them. */
+  optionalColumns?: readonly string[];
+}
+
+interface TableRecord {
+  cells: string[];
+  rowNumber: number;
+  /** The file ends in this record with no line break, as a cut-off file does. */
+  isUnterminated: boolean;
+}
+
+/** Streams the non-empty records of delimited text to `visitRecord`. */
+export const scanRecords = async (
+  body: Readable,
+  delimiter: string,
+  visitRecord: (record: TableRecord) => void,
+): Promise<void> => {
+  let endsWithLineBreak = false;
+
+  const trackLineBreak = async function* (
+    chunks: AsyncIterable<Buffer | string>,
+  ) {
+    for await (const chunk of chunks) {
+      endsWithLineBreak = /[\r\n]/.test(chunk.slice(-1).toString());
+      yield chunk;
+    }
+  };
+
+  // Stays one record behind, to know which record is the last.
+  const visitRecords = async (records: AsyncIterable<string[]>) => {
+    let previous: TableRecord = {
+      cells: [],
+      rowNumber: 0,
+      isUnterminated: false,
+    };
+    const visitPrevious = () => {
+      if (previous.cells.some(cell => cell.trim() !== '')) {
+        visitRecord(previous);
+      }
+    };
+    for await (const cells of records) {
+      visitPrevious();
+      previous = {
+        cells,
+        rowNumber: previous.rowNumber + 1,
+        isUnterminated: false,
+      };
+    }
+    previous.isUnterminated = !endsWithLineBreak;
+    visitPrevious();
+  };
+
+  const parser = parse({
+    delimiter,
+    bom: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    max_record_size: MAX_RECORD_BYTES,
+  });
+  try {
+    await Promise.all([
+      visitRecords(parser),
+      pipeline(body, trackLineBreak, parser),
+    ]);
+  } catch (error) {
+    throw error instanceof CsvError
+      ? new InvalidReleaseError(`CSV is malformed or cut off: ${error.message}`)
+      : error;
+  } finally {
+    body.destroy();
+  }
+};
+
+/** The index of `column` in `header`, or -1. NFKC folds full-width letters. */
+export const findColumnIndex = (header: string[], column: string): number => {
+  const normalizeName = (name: string) =>
+    normalizeText(name.normalize('NFKC')).replaceAll('’', "'");
+  const names = header.map(normalizeName);
+  const index = names.indexOf(normalizeName(column));
+  if (index !== names.lastIndexOf(normalizeName(column))) {
+    throw new InvalidReleaseError(`Duplicate column "${column}"`);
+  }
+  return index;
+};
+
+/** Parses a table whose first record names its columns. */
+export const parseTable = async <Value>(
+  context: ReadContext,
+  body: Readable,
+  format: TableFormat<Value>,
+): Promise<Value[]> => {
+  const { delimiter = ',', optionalColumns = [] } = format;
+  const collector = createRowCollector(context, format);
+  const columnIndexes = new Map<string, number>();
+  let columnCount = 0;
+
+  const readHeader = ({ cells }: TableRecord) => {
+    columnCount = cells.length;
+    for (const column of [...collector.requiredColumns, ...optionalColumns]) {
+      const index = findColumnIndex(cells, column);
+      if (index < 0 && !optionalColumns.includes(column)) {
+        throw new InvalidReleaseError(
+          `Missing column "${column}" in header ${quoteText(
+            cells.join(delimiter),
+          )} (delimiter ${quoteText(delimiter)})`,
+        );
+      }
+      columnIndexes.set(column, index);
+    }
+  };
+
+  const readRow = ({ cells, rowNumber, isUnterminated }: TableRecord) => {
+    const createCutOffError = () =>
+      new InvalidReleaseError(
+        `File is cut off: it ends in row ${rowNumber} without a line break`,
+      );
+    const getCell = (column: string) => {
+      const index = columnIndexes.get(column) ?? -1;
+      if (isUnterminated && index === columnCount - 1) {
+        throw createCutOffError();
+      }
+      return cells[index];
+    };
+
+    if (cells.length === columnCount) {
+      collector.addRow(rowNumber, createRow(getCell));
+    } else if (isUnterminated && cells.length < columnCount) {
+      throw createCutOffError();
+    } else {
+      collector.dropRow(
+        rowNumber,
+        `${cells.length} cells, expected ${columnCount}`,
+      );
+    }
+  };
+
+  await scanRecords(body, delimiter, record =>
+    columnCount === 0 ? readHeader(record) : readRow(record),
+  );
+  return collector.getValues();
+};
+
+export const readTable = async <Value>(
+  context: ReadContext,
+  url: string,
+  format: TableFormat<Value>,
+): Promise<Value[]> => parseTable(context, await context.download(url), format);
