@@ -2,21 +2,21 @@ import type { OutbreakPathogen, WorldArea } from '@tidemark/core';
 import { sql, type Generated, type Kysely } from 'kysely';
 
 export interface OutbreakTables {
-  outbreakReports: {
+  outbreak_reports: {
     /** Derived from the link, so that a report in two feeds is stored once. */
     id: string;
-    sourceId: string;
-    sourceName: string;
-    sourceUrl: string | null;
+    source_id: string;
+    source_name: string;
+    source_url: string;
     title: string;
     summary: string;
     language: string;
-    isHeadlineOnly: boolean;
+    is_headline_only: boolean;
     country: string | null;
     area: WorldArea | null;
     pathogens: OutbreakPathogen[];
-    isBirdFlu: boolean;
-    publishedAt: Date;
+    is_bird_flu: boolean;
+    published_at: Date;
     /** Incremented by each update, so that API processes can detect it. */
     revision: Generated<number>;
   };
@@ -29,7 +29,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
     .addColumn('source_id', 'text', column => column.notNull())
     .addColumn('source_name', 'text', column => column.notNull())
     .addColumn('source_url', 'text', column =>
-      column.check(sql`source_url like 'https://%'`),
+      column.notNull().check(sql`source_url like 'https://%'`),
     )
     .addColumn('title', 'text', column => column.notNull())
     .addColumn('summary', 'text', column => column.notNull())
