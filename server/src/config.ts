@@ -48,6 +48,9 @@ const settingsSchema = z.object({
     .regex(/^[!-'*-~]{1,200}$/, 'expected an ASCII URL or email address')
     .optional(),
   INCLUDE_FLUNET: z.stringbool().default(false),
+  JIHS_BASE_URL: z
+    .url({ protocol: /^https$/, error: 'expected an https URL' })
+    .optional(),
 });
 
 /** The process's variables, and those of `.env` in the working directory. */
@@ -99,7 +102,10 @@ export const readConfig = (environment: Environment) => {
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustedProxies: settings.TRUSTED_PROXIES,
     operatorContact: settings.OPERATOR_CONTACT,
-    sourceOptions: { includeFluNet: settings.INCLUDE_FLUNET },
+    sourceOptions: {
+      includeFluNet: settings.INCLUDE_FLUNET,
+      jihsBaseUrl: settings.JIHS_BASE_URL,
+    },
   };
 };
 

@@ -1,0 +1,108 @@
+import type { HistoryPoint } from '../scoring/history.types';
+import { getSeriesKey } from '../sources/defineSource';
+import type { Source } from '../sources/source.types';
+import type { Collapse } from './collapse';
+import type { DroppedRows } from './import.types';
+import type { ReleaseSeries } from './releaseSeries';
+import type { ReleaseSummary } from './sourceState.types';
+
+export interface CheckedRelease {
+  source: Source;
+  series: ReleaseSeries[];
+  summary: ReleaseSummary;
+  droppedRows: DroppedRows;
+  collapses: Collapse[];
+  storedSummary: ReleaseSummary | null;
+  storedDroppedRowCount: number;
+  storedPointsByKey: Map<string, HistoryPoint[]>;
+}
+
+type ReleaseCheck = (release: CheckedRelease) => string | undefined;
+
+const MAX_DROPPED_SHARE = 0.01;
+const MIN_RETAINED_SHARE = 0.8;
+const MAX_PEAK_FACTOR = 20;
+const MIN_WEEKS_FOR_PEAK = 52;
+const MAX_ERASED_WEEKS = 8;
+
+/** Rows that the stored release also dropped are known and do not count. */
+const checkDroppedRows: ReleaseCheck = release => {
+  const { droppedRows, summary, storedSummary } = release;
+  const shareOfRows = summary.observationCount * MAX_DROPPED_SHARE;
+  // One unreadable week is under 1% of a long history, but one row per series.
+  const halfOfWeek = storedSummary ? summary.seriesCount / 2 : Infinity;
+  const tolerance = Math.max(1, Math.min(shareOfRows, halfOfWeek));
+  if (droppedRows.count - release.storedDroppedRowCount > tolerance) {
+    return `${droppedRows.count} rows are invalid; the first is ${droppedRows.firstReason}`;
+  }
+};
+
+const checkCompleteness: ReleaseCheck = release => {
+  const { source, summary, storedSummary: stored } = release;
+  if (!stored || source.isIncremental) {
+    return;
+  }
+  if (summary.newestPeriodEnd < stored.newestPeriodEnd) {
+    return `Truncated release: its newest week ends ${summary.newestPeriodEnd}, before the stored ${stored.newestPeriodEnd}`;
+  }
+  if (summary.seriesCount < stored.seriesCount * MIN_RETAINED_SHARE) {
+    return `Truncated release: ${summary.seriesCount} series, down from ${stored.seriesCount}`;
+  }
+  if (
+    source.restatesHistory &&
+    summary.observationCount < stored.observationCount * MIN_RETAINED_SHARE
+  ) {
+    return `Truncated release: ${summary.observationCount} observations, down from ${stored.observationCount}`;
+  }
+};
+
+const checkCollapse: ReleaseCheck = ({ collapses }) => {
+  const collapse = collapses.find(({ zeroRuns }) => {
+    const newRuns = zeroRuns.filter(run => run.isOngoing && !run.isStored);
+    return newRuns.length * 2 >= zeroRuns.length;
+  });
+  if (collapse) {
+    const { metric, periodEnd, zeroRuns, activeSeriesCount } = collapse;
+    return `Week ending ${periodEnd} not reported: ${metric} fell to 0 in ${zeroRuns.length} of ${activeSeriesCount} active series`;
+  }
+};
+
+/** A changed unit or a misplaced decimal point would send a false alert. */
+const checkPeaks: ReleaseCheck = ({ series, storedPointsByKey }) => {
+  for (const { observations, ...identity } of series) {
+    const key = getSeriesKey(identity);
+    const stored = storedPointsByKey.get(key) ?? [];
+    const positiveValues = stored.map(({ value }) => value).filter(Boolean);
+    const peak = Math.max(...positiveValues);
+    const outlier = observations.find(
+      ({ value }) => value > peak * MAX_PEAK_FACTOR,
+    );
+    if (outlier && positiveValues.length >= MIN_WEEKS_FOR_PEAK) {
+      return `${key} ${outlier.periodEnd}: value ${outlier.value} is over ${MAX_PEAK_FACTOR} times the stored peak ${peak}`;
+    }
+  }
+};
+
+/** Catches a truncated file from a publisher that omits its zero rows. */
+const checkErasedHistory: ReleaseCheck = ({ series, storedPointsByKey }) => {
+  for (const { observations, ...identity } of series) {
+    const key = getSeriesKey(identity);
+    const zeroWeeks = new Set(
+      observations.filter(row => row.value === 0).map(row => row.periodEnd),
+    );
+    const erased = (storedPointsByKey.get(key) ?? []).filter(
+      point => point.value > 0 && zeroWeeks.has(point.periodEnd),
+    );
+    if (erased.length > MAX_ERASED_WEEKS) {
+      return `${key}: ${erased.length} stored weeks were revised to 0`;
+    }
+  }
+};
+
+/** Why the release is implausible, or undefined when it can be stored. */
+export const findHoldReason: ReleaseCheck = release =>
+  checkDroppedRows(release) ??
+  checkCompleteness(release) ??
+  checkCollapse(release) ??
+  checkPeaks(release) ??
+  checkErasedHistory(release);
