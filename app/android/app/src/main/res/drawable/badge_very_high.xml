@@ -1,0 +1,4 @@
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+    <solid android:color="@color/very_high_fill" />
+    <corners android:radius="24dp" />
+</shape>
