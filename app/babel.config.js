@@ -1,5 +1,16 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+const { assertFeedUrl } = require('./scripts/assertFeedUrl');
+
+module.exports = api => {
+  // Gradle, Xcode and `npm run bundle` all make their release bundle through here.
+  if (api.env('production')) {
+    assertFeedUrl(process.env.FEED_URL);
+  }
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      // zod uses `export * as`, which the preset does not transform.
+      '@babel/plugin-transform-export-namespace-from',
+      ['transform-inline-environment-variables', { include: ['FEED_URL'] }],
+    ],
+  };
 };
