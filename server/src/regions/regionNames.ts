@@ -1,5 +1,5 @@
 import type { LocalizedName } from '@tidemark/core';
-// Generated from Unicode CLDR by scripts/buildRegionNames.ts.
+// Generated from Unicode CLDR (see LICENSE-CLDR) by scripts/buildRegionNames.ts.
 import regionNames from './regionNames.json';
 
 export interface RegionNames {

@@ -13,3 +13,11 @@ export class NotFoundError extends Error {
 
 /** The release is malformed. `message` names the cause for the operator. */
 export class InvalidReleaseError extends Error {}
+
+/** A rejection handler that turns `NotFoundError` into null. */
+export const ignoreNotFound = (error: unknown): null => {
+  if (error instanceof NotFoundError) {
+    return null;
+  }
+  throw error;
+};

@@ -1,11 +1,21 @@
-import { PATHOGENS, type CalendarDate, type Pathogen } from '@tidemark/core';
+import {
+  addDays,
+  PATHOGENS,
+  type CalendarDate,
+  type Pathogen,
+} from '@tidemark/core';
 import { US_TERRITORIES } from '../../regions/subregions';
 import { defineSource, describeSeries, HISTORY_START } from '../defineSource';
+import { ignoreNotFound } from '../errors';
 import type { Row } from '../parsing/row';
+import { getMmwrWeekEnd } from '../parsing/weeks';
+import type { ReadContext } from '../source.types';
 import { describeDataset, NATION_AND_STATES, parseWeekEnd } from './publisher';
 import { readSocrata } from './socrata';
 
 const DATASET_ID = 'ua7e-t2fy';
+const PRELIMINARY_DATASET_ID = 'mpgq-jmmr';
+const LAG_DAYS = 6;
 
 const ADMISSION_COLUMNS: Record<Pathogen, string> = {
   flu: 'totalconfflunewadm',
@@ -60,20 +70,49 @@ const CLAUSES = {
   $order: 'weekendingdate,jurisdiction',
 };
 
+const readDataset = (
+  context: ReadContext,
+  datasetId: string,
+  unconditional: boolean,
+) =>
+  readSocrata(
+    context,
+    { datasetId, clauses: CLAUSES, unconditional },
+    { columns: COLUMNS, parseRow },
+  );
+
+/**
+ * The Friday release pauses over Christmas while the preliminary Wednesday one
+ * continues. Preliminary counts run low, so they fill overdue weeks only.
+ */
+const readAdmissions = async (context: ReadContext) => {
+  const dueWeekEnd = getMmwrWeekEnd(addDays(context.today, -LAG_DAYS - 7));
+  const isDueWeekStored = context.storedPeriodEnds.has(dueWeekEnd);
+  const readings = await readDataset(context, DATASET_ID, !isDueWeekStored);
+  const periodEnds = new Set(readings.map(({ periodEnd }) => periodEnd));
+  if (periodEnds.has(dueWeekEnd)) {
+    return readings;
+  }
+  const preliminary = await readDataset(
+    context,
+    PRELIMINARY_DATASET_ID,
+    true,
+  ).catch(ignoreNotFound);
+  const overdue = preliminary?.filter(
+    ({ periodEnd }) => periodEnd <= dueWeekEnd && !periodEnds.has(periodEnd),
+  );
+  return readings.concat(overdue ?? []);
+};
+
 export const cdcNhsn = defineSource({
   ...describeDataset(DATASET_ID, 'NHSN'),
   id: 'cdc-nhsn',
   name: 'CDC NHSN hospital admissions',
   licence: 'US Government public domain (unconfirmed)',
-  lagDays: 6,
+  lagDays: LAG_DAYS,
   series: describeSeries([...NATION_AND_STATES, ...US_TERRITORIES], PATHOGENS, {
     role: 'official',
     unit: 'admissions',
   }),
-  read: context =>
-    readSocrata(
-      context,
-      { datasetId: DATASET_ID, clauses: CLAUSES },
-      { columns: COLUMNS, parseRow },
-    ),
+  read: readAdmissions,
 });

@@ -1,14 +1,21 @@
 import { PATHOGENS, type Pathogen } from '@tidemark/core';
-import { US_STATES } from '../../regions/subregions';
 import { defineSource, describeSeries } from '../defineSource';
+import { groupBy } from '../parsing/readings';
 import { createLookup, type Row } from '../parsing/row';
-import { describeDataset, parseWeekEnd, REGION_BY_NAME } from './publisher';
+import {
+  describeDataset,
+  NATION_AND_STATES,
+  parseWeekEnd,
+  REGION_BY_NAME,
+} from './publisher';
 import { readSocrata } from './socrata';
 
 const DATASET_ID = 'atcp-73re';
 
 // Single sites reach 1e21, and a median needs three values to resist one.
 const MIN_SITE_COUNT = 3;
+// The dataset has no national figure, so we take the median of the states.
+const MIN_STATE_COUNT = 25;
 
 const PATHOGEN_BY_TARGET = createLookup<Pathogen>({
   'Influenza A virus': 'flu',
@@ -42,23 +49,42 @@ const parseRow = (row: Row) => {
     return [];
   }
   const periodEnd = parseWeekEnd(row.getText('week_end'));
-  return [{ regionId, metric, periodEnd, value: row.getNumber('wval') }];
+  const value = row.getNumber('wval');
+  return value === null ? [] : [{ regionId, metric, periodEnd, value }];
+};
+
+const computeMedian = (values: number[]): number => {
+  const sorted = values.toSorted((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)]! + sorted[Math.ceil(middle)]!) / 2;
 };
 
 export const cdcNwss = defineSource({
   ...describeDataset(DATASET_ID, 'NWSS'),
   id: 'cdc-nwss',
-  name: 'CDC NWSS wastewater viral activity (median of sites)',
+  name: 'CDC NWSS wastewater viral activity (medians)',
   lagDays: 6,
   restatesHistory: true,
-  series: describeSeries(US_STATES, PATHOGENS, {
+  series: describeSeries(NATION_AND_STATES, PATHOGENS, {
     role: 'wastewater',
     unit: 'wastewaterIndex',
   }),
-  read: context =>
-    readSocrata(
+  read: async context => {
+    const states = await readSocrata(
       context,
       { datasetId: DATASET_ID, clauses: CLAUSES },
       { columns: [...GROUP_COLUMNS, 'wval'], parseRow },
-    ),
+    );
+    const nation = groupBy(
+      states,
+      ({ metric, periodEnd }) => `${metric} ${periodEnd}`,
+    )
+      .filter(group => group.length >= MIN_STATE_COUNT)
+      .map(group => ({
+        ...group[0],
+        regionId: 'US',
+        value: computeMedian(group.map(({ value }) => value)),
+      }));
+    return [...states, ...nation];
+  },
 });

@@ -4,6 +4,7 @@ import type { ReadContext } from '../source.types';
 
 interface SocrataQuery {
   datasetId: string;
+  unconditional?: boolean;
   /** `$order` must be total, or pages may overlap. */
   clauses: { $select: string; $where: string; $order: string; $group?: string };
 }
@@ -12,7 +13,7 @@ export const PAGE_SIZE = 50_000;
 
 export const readSocrata = <Value>(
   context: ReadContext,
-  { datasetId, clauses }: SocrataQuery,
+  { datasetId, clauses, unconditional = false }: SocrataQuery,
   format: RowFormat<Value>,
 ): Promise<Value[]> => {
   const fetchPage = async (pageIndex: number) => {
@@ -25,7 +26,7 @@ export const readSocrata = <Value>(
     const body = await context.download(
       `https://data.cdc.gov/resource/${datasetId}.json?${query}`,
       {
-        unconditional: pageIndex > 0,
+        unconditional: unconditional || pageIndex > 0,
       },
     );
     const rows = await parseJson(body, jsonRowsSchema);

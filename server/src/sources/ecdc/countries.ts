@@ -20,6 +20,8 @@ interface Country {
   /** Consultation rates, listed only where there are sentinel swabs to match. */
   rates?: RateMetric[];
   rateUnit?: Unit;
+  /** What those swabs are tested for. Every pathogen by default. */
+  swabbedPathogens?: Pathogen[];
 }
 
 const selectForAll = (stream: Stream) => ({
@@ -34,7 +36,7 @@ const SENTINEL = selectForAll('sentinel');
 const HOSPITALS = selectForAll('hospitals');
 
 export const COUNTRIES: Record<string, Country> = {
-  AT: { official: LABORATORIES, rates: ['ili'] },
+  AT: { official: LABORATORIES, rates: ['ili'], swabbedPathogens: ['flu'] },
   // Belgium's laboratory counts are first published at about 40% of their final value.
   BE: { official: HOSPITALS, summerPause: ['rsv'], rates: ['ili', 'ari'] },
   BG: {

@@ -33,6 +33,16 @@ const describeOfficialSeries = (stream: Stream): SeriesDescription[] =>
     ),
   );
 
+const describeSentinelPositivity = (): SeriesDescription[] =>
+  Object.entries(COUNTRIES)
+    .filter(([, { rates }]) => rates)
+    .flatMap(([regionId, { swabbedPathogens = PATHOGENS }]) =>
+      describeSeries([regionId], swabbedPathogens, {
+        role: 'sentinelPositivity',
+        unit: 'positivityPercent',
+      }),
+    );
+
 const readVirology = async (context: ReadContext, fileName: string) => {
   const parts = await readTable(context, `${DATA_URL}/${fileName}`, {
     columns: ['countryname', 'yearweek', 'pathogentype', 'indicator', 'value'],
@@ -90,11 +100,7 @@ export const ervissSentinel = defineSource({
   name: 'ERVISS primary care swabs',
   series: [
     ...describeOfficialSeries('sentinel'),
-    ...describeSeries(
-      Object.keys(COUNTRIES).filter(regionId => COUNTRIES[regionId]?.rates),
-      PATHOGENS,
-      { role: 'sentinelPositivity', unit: 'positivityPercent' },
-    ),
+    ...describeSentinelPositivity(),
   ],
   read: context =>
     readVirology(context, 'sentinelTestsDetectionsPositivity.csv'),

@@ -1,8 +1,4 @@
-import {
-  COVID_CASE_HISTORY_START,
-  defineSource,
-  describeSeries,
-} from '../defineSource';
+import { defineSource, describeSeries } from '../defineSource';
 import { readTable } from '../parsing/table';
 import { parseIsoWeek } from '../parsing/weeks';
 import type { ReadContext } from '../source.types';
@@ -56,7 +52,6 @@ export const fophCovidCases = defineSource({
   series: describeSeries(['CH'], ['covid'], {
     role: 'official',
     unit: 'casesPer100k',
-    historyStart: COVID_CASE_HISTORY_START,
   }),
   read: createIncidenceReader('COVID19_oblig', 'covid', {
     valueCategory: 'cases',

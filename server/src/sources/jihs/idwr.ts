@@ -12,7 +12,7 @@ import {
   describeSeries,
   HISTORY_START,
 } from '../defineSource';
-import { NotFoundError, NotModifiedError } from '../errors';
+import { ignoreNotFound, NotFoundError, NotModifiedError } from '../errors';
 import type { Reading } from '../parsing/readings';
 import type { ReadContext, Source } from '../source.types';
 import { JAPANESE_REGIONS, parseWeeklyTable } from './weeklyTable';
@@ -53,15 +53,12 @@ const downloadWeek = async (
   const paddedWeek = String(week).padStart(2, '0');
   // The directory name is zero-padded in some years only.
   for (const directory of new Set([paddedWeek, String(week)])) {
-    try {
-      return await context.download(
-        `${baseUrl}/${year}/${directory}/${year}-${paddedWeek}-teiten.csv`,
-        { unconditional: true },
-      );
-    } catch (error) {
-      if (!(error instanceof NotFoundError)) {
-        throw error;
-      }
+    const url = `${baseUrl}/${year}/${directory}/${year}-${paddedWeek}-teiten.csv`;
+    const body = await context
+      .download(url, { unconditional: true })
+      .catch(ignoreNotFound);
+    if (body) {
+      return body;
     }
   }
   return null;

@@ -9,6 +9,7 @@ import { JAPANESE_PREFECTURES } from '../../regions/subregions';
 import { InvalidReleaseError } from '../errors';
 import { bufferBody } from '../parsing/body';
 import type { Reading } from '../parsing/readings';
+import { scanRecords } from '../parsing/records';
 import { createRegionLookup } from '../parsing/regionLookup';
 import {
   normalizeText,
@@ -16,7 +17,7 @@ import {
   parseOrDrop,
   quoteText,
 } from '../parsing/row';
-import { findColumnIndex, scanRecords } from '../parsing/table';
+import { findColumnIndex } from '../parsing/table';
 import type { ReadContext } from '../source.types';
 
 export const JAPANESE_REGIONS = ['JP', ...JAPANESE_PREFECTURES];
@@ -35,9 +36,11 @@ const FIRST_COVID_WEEK_END = '2023-05-14';
 const readRecords = async (body: Readable): Promise<string[][]> => {
   const text = new TextDecoder('shift_jis').decode(await bufferBody(body));
   const records: string[][] = [];
-  await scanRecords(Readable.from([text]), ',', ({ cells }) =>
-    records.push(cells.map(normalizeText)),
-  );
+  await scanRecords(Readable.from([text]), ',', ({ cells, isUnterminated }) => {
+    if (!isUnterminated) {
+      records.push(cells.map(normalizeText));
+    }
+  });
   return records;
 };
 

@@ -1,9 +1,7 @@
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import { CsvError, parse } from 'csv-parse';
 import { InvalidReleaseError } from '../errors';
 import type { ReadContext } from '../source.types';
-import { MAX_RECORD_BYTES } from './limits';
+import { scanRecords, type TableRecord } from './records';
 import { createRow, normalizeText, quoteText } from './row';
 import { createRowCollector, type RowFormat } from './rowCollector';
 
@@ -12,76 +10,6 @@ interface TableFormat<Value> extends RowFormat<Value> {
   /** Read as empty when the header lacks them. */
   optionalColumns?: readonly string[];
 }
-
-interface TableRecord {
-  cells: string[];
-  rowNumber: number;
-  /** The file ends in this record with no line break, as a cut-off file does. */
-  isUnterminated: boolean;
-}
-
-/** Streams the non-empty records of delimited text to `visitRecord`. */
-export const scanRecords = async (
-  body: Readable,
-  delimiter: string,
-  visitRecord: (record: TableRecord) => void,
-): Promise<void> => {
-  let endsWithLineBreak = false;
-
-  const trackLineBreak = async function* (
-    chunks: AsyncIterable<Buffer | string>,
-  ) {
-    for await (const chunk of chunks) {
-      endsWithLineBreak = /[\r\n]/.test(chunk.slice(-1).toString());
-      yield chunk;
-    }
-  };
-
-  // Stays one record behind, to know which record is the last.
-  const visitRecords = async (records: AsyncIterable<string[]>) => {
-    let previous: TableRecord = {
-      cells: [],
-      rowNumber: 0,
-      isUnterminated: false,
-    };
-    const visitPrevious = () => {
-      if (previous.cells.some(cell => cell.trim() !== '')) {
-        visitRecord(previous);
-      }
-    };
-    for await (const cells of records) {
-      visitPrevious();
-      previous = {
-        cells,
-        rowNumber: previous.rowNumber + 1,
-        isUnterminated: false,
-      };
-    }
-    previous.isUnterminated = !endsWithLineBreak;
-    visitPrevious();
-  };
-
-  const parser = parse({
-    delimiter,
-    bom: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    max_record_size: MAX_RECORD_BYTES,
-  });
-  try {
-    await Promise.all([
-      visitRecords(parser),
-      pipeline(body, trackLineBreak, parser),
-    ]);
-  } catch (error) {
-    throw error instanceof CsvError
-      ? new InvalidReleaseError(`CSV is malformed or cut off: ${error.message}`)
-      : error;
-  } finally {
-    body.destroy();
-  }
-};
 
 /** The index of `column` in `header`, or -1. NFKC folds full-width letters. */
 export const findColumnIndex = (header: string[], column: string): number => {

@@ -79,10 +79,10 @@ export const parseDayFirstDate = createDateParser('a DD/MM/YYYY date', text =>
   parseWithFormats(text, ['DD/MM/YYYY', 'D/M/YYYY']),
 );
 
-const getMmwrWeekEnd = (date: CalendarDate): CalendarDate =>
+/** The Saturday that ends the Sunday-to-Saturday week containing `date`. */
+export const getMmwrWeekEnd = (date: CalendarDate): CalendarDate =>
   addDays(date, SATURDAY - getWeekday(date));
 
-/** Any YYYY-MM-DD date, as the Saturday that ends its Sunday-to-Saturday week. */
 export const parseDateAsMmwrWeek = createDateParser('a YYYY-MM-DD date', text =>
   getMmwrWeekEnd(parseIsoDate(text)),
 );

@@ -1,9 +1,5 @@
 import { GERMAN_STATES } from '../../regions/subregions';
-import {
-  COVID_CASE_HISTORY_START,
-  defineSource,
-  describeSeries,
-} from '../defineSource';
+import { defineSource, describeSeries } from '../defineSource';
 import { readTable } from '../parsing/table';
 import { getWeekday, parseIsoDate, SUNDAY } from '../parsing/weeks';
 import type { ReadContext } from '../source.types';
@@ -23,7 +19,6 @@ const describeIncidence = (regionIds: string[]) =>
   describeSeries(regionIds, ['covid'], {
     role: 'official',
     unit: 'casesPer100k',
-    historyStart: COVID_CASE_HISTORY_START,
   });
 
 const readIncidence = (

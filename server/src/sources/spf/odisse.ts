@@ -44,6 +44,8 @@ const REGION_BY_INSEE_CODE: Record<number, string> = {
   94: 'FR-20R',
 };
 
+const REGIONS_WITHOUT_SOS = ['FR-971', 'FR-973', 'FR-974', 'FR-976'];
+
 const DIAGNOSES: Diagnosis[] = [
   {
     pathogen: 'flu',
@@ -77,6 +79,29 @@ const DIAGNOSES: Diagnosis[] = [
     },
     verification: 'recording',
   },
+];
+
+const describeVisitRates = (
+  regionIds: string[],
+  pathogen: Pathogen,
+  syndrome?: Syndrome,
+) => [
+  ...describeSeries(regionIds, [pathogen], {
+    metric: 'emergencyVisits',
+    role: 'official',
+    unit: 'per100kEmergencyVisits',
+    syndrome,
+  }),
+  ...describeSeries(
+    regionIds.filter(regionId => !REGIONS_WITHOUT_SOS.includes(regionId)),
+    [pathogen],
+    {
+      metric: 'sosConsultations',
+      role: 'underreport',
+      unit: 'per100kConsultations',
+      syndrome,
+    },
+  ),
 ];
 
 const createOdisseSource = (
@@ -116,22 +141,7 @@ const createOdisseSource = (
     link: getDatasetLink(datasetId),
     lagDays: 3,
     verification,
-    series: (
-      [
-        {
-          metric: 'emergencyVisits',
-          role: 'official',
-          unit: 'per100kEmergencyVisits',
-        },
-        {
-          metric: 'sosConsultations',
-          role: 'underreport',
-          unit: 'per100kConsultations',
-        },
-      ] as const
-    ).flatMap(template =>
-      describeSeries(regionIds, [pathogen], { ...template, syndrome }),
-    ),
+    series: describeVisitRates(regionIds, pathogen, syndrome),
     read: context =>
       readTable(
         context,
