@@ -17,6 +17,7 @@ export interface ApiOptions {
   trustedProxies?: string[];
   /** How often the database is polled for changes. */
   refreshIntervalMs?: number;
+  refreshTimeoutMs?: number;
   /** How long `close` waits for unfinished requests. */
   drainTimeoutMs?: number;
 }

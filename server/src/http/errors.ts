@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 
 export const errorSchema = z.object({
-  statusCode: z.int(),
+  statusCode: z.int().min(400).max(599),
   error: z.string(),
   message: z.string(),
 });

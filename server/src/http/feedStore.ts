@@ -8,6 +8,7 @@ import type { ApiOptions } from './api.types';
 import { createResponseCache, type ResponseCache } from './responseCache';
 
 const DEFAULT_REFRESH_INTERVAL_MS = 15_000;
+const DEFAULT_REFRESH_TIMEOUT_MS = 30_000;
 
 /** Everything that the routes serve, as of one database snapshot. */
 export interface FeedState {
@@ -63,9 +64,26 @@ const loadState = (
       return { version, feed, reportIndex, statuses, responseCache };
     });
 
+/** A connection that stops responding would otherwise block every later poll. */
+const rejectOnTimeout = <Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Refresh timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+
 /** Holds the served data in memory. A failed refresh keeps the last state. */
 export const createFeedStore = (options: ApiOptions): FeedStore => {
-  const { logger, refreshIntervalMs = DEFAULT_REFRESH_INTERVAL_MS } = options;
+  const {
+    logger,
+    refreshIntervalMs = DEFAULT_REFRESH_INTERVAL_MS,
+    refreshTimeoutMs = DEFAULT_REFRESH_TIMEOUT_MS,
+  } = options;
   let state: FeedState | undefined;
   let hasFailed = false;
   let isPolling = true;
@@ -75,7 +93,10 @@ export const createFeedStore = (options: ApiOptions): FeedStore => {
   // Refreshes run in sequence, so that an older state never replaces a newer.
   const refreshState = ({ isForced }: { isForced: boolean }): Promise<void> => {
     const refresh = lastRefresh.then(async () => {
-      state = await loadState(options, isForced ? undefined : state);
+      state = await rejectOnTimeout(
+        loadState(options, isForced ? undefined : state),
+        refreshTimeoutMs,
+      );
       if (hasFailed) {
         logger.info('Feed refresh recovered');
       }

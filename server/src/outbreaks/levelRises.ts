@@ -1,4 +1,10 @@
-import type { OutbreakReport, Pathogen, SourceInfo } from '@tidemark/core';
+import {
+  INPUT_KINDS,
+  type CalendarDate,
+  type OutbreakReport,
+  type RiskSnapshot,
+  type SourceInfo,
+} from '@tidemark/core';
 import type { Kysely } from 'kysely';
 import type { Database } from '../db/database';
 import type { Feed } from '../feed/readFeed';
@@ -31,18 +37,16 @@ const loadRises = (db: Kysely<Database>) =>
     .limit(MAX_SERVED_RISE_COUNT)
     .execute();
 
-/** The sources behind a region's score, the official input's first. */
+/** The current source of each input that had a score in the week `date`. */
 const listScoreSources = (
-  { snapshotsByRegion }: Feed,
+  pathogenSnapshots: RiskSnapshot[],
+  date: CalendarDate,
   sources: readonly SourceInfo[],
-  regionId: string,
-  pathogen: Pathogen,
 ): SourceInfo[] => {
-  const newestSnapshot = snapshotsByRegion
-    .get(regionId)
-    ?.findLast(snapshot => snapshot.pathogen === pathogen);
-  return Object.values(newestSnapshot?.inputs ?? {}).flatMap(
-    ({ sourceId }) => sources.find(source => source.id === sourceId) ?? [],
+  const week = pathogenSnapshots.find(snapshot => snapshot.date === date);
+  const inputs = pathogenSnapshots.at(-1)?.inputs;
+  return INPUT_KINDS.filter(kind => week?.sourceDates[kind]).flatMap(
+    kind => sources.find(({ id }) => id === inputs?.[kind]?.sourceId) ?? [],
   );
 };
 
@@ -56,7 +60,10 @@ export const readLevelRises = async (
   const rises = await loadRises(db);
   return rises.flatMap(({ region_id: regionId, pathogen, ...rise }) => {
     const region = regionsById.get(regionId);
-    const scoreSources = listScoreSources(feed, sources, regionId, pathogen);
+    const snapshots = (feed.snapshotsByRegion.get(regionId) ?? []).filter(
+      snapshot => snapshot.pathogen === pathogen,
+    );
+    const scoreSources = listScoreSources(snapshots, rise.date, sources);
     if (!region || !scoreSources[0]) {
       return [];
     }

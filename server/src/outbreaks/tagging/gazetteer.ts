@@ -4,6 +4,7 @@ import { normalizeText } from './termPattern';
 
 /** Formal, former and partial names that differ from the region names. */
 const COUNTRY_ALIASES: Record<string, string[]> = {
+  AE: ['UAE'],
   CD: [
     'Democratic Republic of the Congo',
     'Democratic Republic of Congo',
@@ -12,9 +13,8 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
   ],
   CG: ['Republic of the Congo', 'Congo'],
   CI: ['Ivory Coast'],
-  CV: ['Cabo Verde', 'Cape Verde'],
+  CV: ['Cabo Verde'],
   CZ: ['Czech Republic'],
-  AE: ['UAE'],
   GB: [
     'United Kingdom of Great Britain and Northern Ireland',
     'UK',
@@ -24,13 +24,17 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
     'Wales',
     'Northern Ireland',
   ],
-  HK: ['Hong Kong', 'Hong Kong SAR, China'],
+  HK: ['Hong Kong SAR, China', 'Hong Kong, China'],
+  KG: ['Kyrgyz Republic'],
   KP: ["Democratic People's Republic of Korea"],
   KR: ['Republic of Korea', 'Korea'],
   LA: ["Lao People's Democratic Republic", 'Lao PDR'],
   MM: ['Myanmar'],
-  MO: ['Macao', 'Macau'],
+  MO: ['Macau'],
   PS: ['occupied Palestinian territory', 'Palestine', 'Gaza', 'West Bank'],
+  RU: ['Russian Federation'],
+  SK: ['Slovak Republic'],
+  SY: ['Syrian Arab Republic'],
   TR: ['Turkey'],
   US: ['USA', 'US', 'U.S.'],
   VC: ['Saint Vincent and the Grenadines'],
@@ -47,12 +51,11 @@ export const MISLEADING_TERMS = [
   'turkey (farms?|flocks?|meat|products?)',
   '(commercial|ground|deli|raw) turkey',
   'Canada (goose|geese)',
-  'Salmonella (?!in )\\w+',
+  'Salmonella (Panama|Uganda|Kentucky|Indiana|Tennessee)',
   'New (England|South Wales)',
   '(Lake|Gulf of) \\w+',
   'Niger (State|Delta|River)',
   'European Centre',
-  '(Central|South|Latin|North) American? lineage',
 ];
 
 export const AREA_TERMS: Record<WorldArea, string[]> = {

@@ -26,6 +26,8 @@ const SEVERAL_COUNTRIES = createTermPattern([
   '(several|multiple) countries',
 ]);
 
+const LIST_SEPARATOR = /^(,|,? and) (the )?$/i;
+
 const AREA_PATTERNS = WORLD_AREAS.map(area => ({
   area,
   pattern: createTermPattern(AREA_TERMS[area]),
@@ -49,6 +51,15 @@ const findCountries = (text: string, homeCountry?: string): string[] => {
         : COUNTRIES_BY_NAME.get(name) ?? 'US',
     );
   return [...new Set(countries)];
+};
+
+/** True for "A and B" and "A, B, C", and false for "Mayotte, France". */
+const isFirstPlaceInList = (text: string): boolean => {
+  const [, firstGap = '', secondGap = ''] = text.split(PLACE_NAME).slice(0, -1);
+  return (
+    LIST_SEPARATOR.test(firstGap) &&
+    (/and/i.test(firstGap) || LIST_SEPARATOR.test(secondGap))
+  );
 };
 
 /**
@@ -76,6 +87,11 @@ export const findLocation = (
     return source.defaultLocation;
   }
   const description = removeMisleadingPhrases(item.description);
-  const [country] = findCountries(description, source.homeCountry);
-  return country ? { country } : { area: findArea(description) };
+  const [country, otherCountry] = findCountries(
+    description,
+    source.homeCountry,
+  );
+  return !country || (otherCountry && isFirstPlaceInList(description))
+    ? { area: findArea(description) }
+    : { country };
 };

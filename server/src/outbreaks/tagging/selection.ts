@@ -25,15 +25,19 @@ const RESEARCH_OR_POLICY = createTermPattern([
   'conference|webinar|workshop|training|exercise',
 ]);
 
-/** Also matches a season such as 2025-26, capturing its last two digits. */
-const YEAR = /\b20(?:\d\d[-–/](?=\d\d\b))?(\d\d)\b/g;
+/** A title's closing period, such as ", 2024" or ", 2024-25 Influenza Season". */
+const CLOSING_PERIOD =
+  /(?<!since )\b20(?:\d\d[-–/])?(\d\d)(?:[a-z ]* season)?$/i;
 
 const describesPastPeriod = ({ title, publishedAt }: NewsItem): boolean => {
-  const years = [...title.matchAll(YEAR)].map(match => 2000 + Number(match[1]));
+  const lastYearDigits = CLOSING_PERIOD.exec(title)?.[1];
   const earliestCurrentYear = new Date(
     publishedAt - PREVIOUS_YEAR_GRACE_MS,
   ).getUTCFullYear();
-  return years.length > 0 && Math.max(...years) < earliestCurrentYear;
+  return (
+    lastYearDigits !== undefined &&
+    Number(`20${lastYearDigits}`) < earliestCurrentYear
+  );
 };
 
 export const isOutbreakNews = (
