@@ -69,7 +69,7 @@ export const riskSnapshotSchema = z.object({
   confirmationScore: scoreSchema
     .optional()
     .describe(
-      'The score behind confirmedLevel, when an expired input makes it differ from baseScore',
+      'The score that confirmedLevel was judged on, when an expired input or a later revision makes it differ from baseScore',
     ),
   hasEarlySignal: z
     .boolean()
