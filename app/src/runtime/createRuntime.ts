@@ -1,0 +1,134 @@
+import { shallowEqual } from 'react-redux';
+import { createCachePersistence } from '../api/cachePersistence';
+import { createQueries, createQueryClient } from '../api/queries';
+import { pickLanguage } from '../domain/language';
+import { createI18n } from '../i18n/createI18n';
+import { createLocale } from '../i18n/locale';
+import type { ServiceContext } from '../services/context.types';
+import { recordPurchase } from '../services/purchaseService';
+import { resetLocalData } from '../store/actions';
+import { createStore, type AppStore } from '../store/createStore';
+import type { RootState } from '../store/rootReducer';
+import {
+  selectEntitlement,
+  selectNow,
+  selectRegionIds,
+} from '../store/selectors';
+import { receivePushMessage } from '../store/slices/alertsSlice';
+import { recordServerTime } from '../store/slices/clockSlice';
+import { updateDeviceState } from '../store/slices/deviceSlice';
+import { createSync, runSteps } from './createSync';
+import type { Services } from './selectServices';
+
+export type Runtime = ReturnType<typeof createRuntime>;
+
+const watchStore = (
+  store: AppStore,
+  select: (state: RootState) => unknown,
+  onChange: () => unknown,
+) => {
+  let selected = select(store.getState());
+  store.subscribe(() => {
+    const previous = selected;
+    selected = select(store.getState());
+    if (!shallowEqual(previous, selected)) {
+      onChange();
+    }
+  });
+};
+
+/** What the widget, topics and alert baselines depend on. */
+const selectPublishedState = (state: RootState) => ({
+  ...selectEntitlement(state),
+  places: state.places.items,
+  widgetId: state.places.widgetId,
+  language: state.settings.language,
+});
+
+/** Everything the screens and the background task share. It renders nothing. */
+export const createRuntime = (services: Services) => {
+  const { billing, device, feed, push } = services;
+  const { store, readStoredState, startPersistence } = createStore(device);
+  const queryClient = createQueryClient();
+  const { restoreCache, clearCache, flushCache } = createCachePersistence(
+    queryClient,
+    device,
+  );
+  const deviceLanguage = pickLanguage(device.getLocaleTags());
+  const i18n = createI18n(deviceLanguage);
+
+  const getLanguage = () =>
+    store.getState().settings.language ?? deviceLanguage;
+  const updateClock = () =>
+    store.dispatch(updateDeviceState({ time: device.getTime() }));
+  const getNow = () => selectNow(store.getState(), device.getTime());
+  const queries = createQueries(feed, getNow);
+  const context: ServiceContext = {
+    ...services,
+    store,
+    queryClient,
+    queries,
+    getNow,
+    getLocale: () => createLocale(i18n, getLanguage()),
+    getCachedSnapshots: regionId =>
+      queryClient.getQueryData(queries.snapshots(regionId).queryKey)?.value,
+  };
+  const { applyLocalState, syncWithServers } = createSync(context);
+
+  const start = async () => {
+    await readStoredState().catch(readStoredState);
+    const [flushState] = await Promise.all([
+      startPersistence(),
+      restoreCache(),
+    ]);
+    updateClock();
+    await i18n.changeLanguage(getLanguage());
+
+    feed.onServerTime(serverTime =>
+      store.dispatch(recordServerTime(serverTime)),
+    );
+    push.onMessage(message => store.dispatch(receivePushMessage(message)));
+    billing.onPurchase(purchase => recordPurchase(context, purchase));
+    watchStore(store, getLanguage, () => i18n.changeLanguage(getLanguage()));
+    watchStore(store, selectPublishedState, applyLocalState);
+    watchStore(store, selectRegionIds, sync);
+    return { flushState };
+  };
+
+  let startup: ReturnType<typeof start> | undefined;
+
+  /** Reads storage once. After a rejection nothing has been written, and it can be called again. */
+  const load = () => {
+    startup ??= start().catch(error => {
+      startup = undefined;
+      throw error;
+    });
+    return startup;
+  };
+
+  /** Called on launch, resume, pull to refresh and in the background. Never rejects. */
+  const sync = async (): Promise<void> => {
+    try {
+      const { flushState } = await load();
+      updateClock();
+      await syncWithServers();
+      await Promise.all([flushState(), flushCache()]);
+    } catch (error) {
+      device.logError('sync', error);
+    }
+  };
+
+  /** Removing the places also clears the widget and the topics, through `watchStore`. */
+  const deleteLocalData = async () => {
+    clearCache();
+    store.dispatch(resetLocalData());
+    const { flushState } = await load();
+    await runSteps(context, {
+      flushState,
+      flushCache,
+      cancelNotifications: () => device.notifier.cancelAll(),
+    });
+  };
+
+  return { ...context, store, i18n, load, sync, updateClock, deleteLocalData };
+};

@@ -1,0 +1,19 @@
+import type { Unsubscribe } from '../types/device.types';
+
+export interface Emitter<Value> {
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+  emit(value: Value): void;
+}
+
+export const createEmitter = <Value = void>(): Emitter<Value> => {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: value => listeners.forEach(listener => listener(value)),
+  };
+};

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import type { RootState } from './rootReducer';
+
+export const useRootSelector = useSelector.withTypes<RootState>();

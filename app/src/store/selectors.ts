@@ -1,0 +1,29 @@
+import { toUtcDate } from '@tidemark/core';
+import { getEntitlement } from '../domain/entitlement';
+import type { RootState } from './rootReducer';
+
+/** The last server time is a floor, so setting the phone's clock back gains nothing. */
+export const selectNow = (state: RootState, deviceTime = state.device.time) =>
+  Math.max(deviceTime, state.clock.lastServerTime);
+
+export const selectUtcToday = (state: RootState) => toUtcDate(selectNow(state));
+
+export const selectEntitlement = (state: RootState) =>
+  getEntitlement(state.entitlement, selectNow(state));
+
+const selectPlace = ({ places }: RootState, placeId: number | null) =>
+  places.items.find(({ id }) => id === placeId) ?? places.items[0];
+
+export const selectActivePlace = (state: RootState) =>
+  selectPlace(state, state.places.activeId);
+
+export const selectWidgetPlace = (state: RootState) =>
+  selectPlace(state, state.places.widgetId);
+
+export const selectRegionIds = (state: RootState) => [
+  ...new Set(state.places.items.map(({ region }) => region.id)),
+];
+
+/** Alerts and recaps stop behind the paywall. */
+export const selectUnlockedPlaces = (state: RootState) =>
+  selectEntitlement(state).isLocked ? [] : state.places.items;

@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { NotificationPermission } from '../../types/device.types';
+
+/** What the phone reports now. This slice is not persisted. */
+interface DeviceState {
+  time: number;
+  /** Null until the OS has been asked. */
+  permission: NotificationPermission | null;
+  hasSaveError: boolean;
+}
+
+const initialState: DeviceState = {
+  time: 0,
+  permission: null,
+  hasSaveError: false,
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    updateDeviceState: (
+      state,
+      { payload }: PayloadAction<Partial<DeviceState>>,
+    ) => {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { updateDeviceState } = deviceSlice.actions;
