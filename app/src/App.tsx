@@ -1,0 +1,71 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useColorScheme, View } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  type Metrics,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { EmptyState } from './components/common/EmptyState';
+import { ToastHost } from './components/common/ToastHost';
+import { ScrollPage } from './components/navigation/ScrollPage';
+import { LocaleProvider, useLocale } from './contexts/LocaleContext';
+import { PaletteContext } from './contexts/PaletteContext';
+import { RuntimeContext } from './contexts/RuntimeContext';
+import { usePreferences } from './hooks/usePreferences';
+import { useStartup } from './hooks/useStartup';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Runtime } from './runtime/createRuntime';
+import { layout } from './theme/layout';
+import { DARK_PALETTE, LIGHT_PALETTE } from './theme/palettes';
+
+interface AppProps {
+  runtime: Runtime;
+  initialMetrics?: Metrics | null;
+}
+
+const ThemedRoot = () => {
+  const { t } = useLocale();
+  const { status, retry } = useStartup();
+  const { theme } = usePreferences();
+  const systemScheme = useColorScheme();
+  const palette =
+    (theme === 'system' ? systemScheme : theme) === 'dark'
+      ? DARK_PALETTE
+      : LIGHT_PALETTE;
+  return (
+    <PaletteContext value={palette}>
+      <View style={[layout.fill, { backgroundColor: palette.page }]}>
+        {status === 'ready' && <RootNavigator />}
+        {status === 'failed' && (
+          <ScrollPage>
+            <EmptyState
+              icon="error-outline"
+              title={t('status.loadFailedTitle')}
+              text={t('status.loadFailedText')}
+              onRetry={retry}
+            />
+          </ScrollPage>
+        )}
+        <ToastHost />
+      </View>
+    </PaletteContext>
+  );
+};
+
+export const App = ({
+  runtime,
+  initialMetrics = initialWindowMetrics,
+}: AppProps) => (
+  <RuntimeContext value={runtime}>
+    <Provider store={runtime.store}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <LocaleProvider i18n={runtime.i18n}>
+          <SafeAreaProvider initialMetrics={initialMetrics}>
+            <ThemedRoot />
+          </SafeAreaProvider>
+        </LocaleProvider>
+      </QueryClientProvider>
+    </Provider>
+  </RuntimeContext>
+);

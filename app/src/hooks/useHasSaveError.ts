@@ -1,0 +1,4 @@
+import { useRootSelector } from '../store/hooks';
+
+export const useHasSaveError = () =>
+  useRootSelector(state => state.device.hasSaveError);

@@ -1,0 +1,40 @@
+import { useController } from 'react-hook-form';
+import { DisclaimerPoints } from '../../components/common/DisclaimerPoints';
+import { OptionRow } from '../../components/forms/OptionRow';
+import { HeroLayout } from '../../components/navigation/HeroLayout';
+import { StepButtons } from '../../components/navigation/StepButtons';
+import { StepHeading } from '../../components/navigation/StepHeading';
+import type { OnboardingValues } from '../../domain/formSchemas';
+import { useLocale } from '../../contexts/LocaleContext';
+import type { OnboardingScreenProps } from '../../types/navigation.types';
+
+export const DisclaimerScreen = ({
+  navigation,
+}: OnboardingScreenProps<'Disclaimer'>) => {
+  const { t } = useLocale();
+  const { field } = useController<OnboardingValues, 'disclaimerAccepted'>({
+    name: 'disclaimerAccepted',
+  });
+  return (
+    <HeroLayout
+      hero={{ title: 'Tidemark', subtitle: t('common.tagline') }}
+      footer={
+        <>
+          <OptionRow
+            role="checkbox"
+            label={t('onboarding.understand')}
+            isSelected={field.value}
+            onPress={() => field.onChange(!field.value)}
+          />
+          <StepButtons
+            isNextDisabled={!field.value}
+            onNext={() => navigation.navigate('Region')}
+          />
+        </>
+      }
+    >
+      <StepHeading step={2} title={t('onboarding.disclaimerTitle')} />
+      <DisclaimerPoints />
+    </HeroLayout>
+  );
+};

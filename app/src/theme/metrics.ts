@@ -1,0 +1,17 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const RADIUS = {
+  control: 12,
+  card: 16,
+  dialog: 20,
+  sheet: 24,
+  pill: 24,
+};
+
+export const MIN_TARGET_SIZE = 48;
+export const CONTROL_HEIGHT = 52;
+
+export const CARD_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.06)';
+
+/** For text in areas that cannot grow: the header, the tab bar and the chart. */
+export const CAPPED_FONT_SCALE = 1.3;
