@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Tidemark preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview.css" />
+  </head>
+  <body>
+    <div id="phone"><p class="waiting">Waiting for the dev server…</p></div>
+    <aside id="panel" lang="en" aria-label="Dev panel"></aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

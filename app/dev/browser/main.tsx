@@ -1,0 +1,65 @@
+import { createRoot } from 'react-dom/client';
+import { createHttpFeed } from '../../platform/httpFeed';
+import { createTopicPush } from '../../platform/topicPush';
+import { App } from '../../src/App';
+import { createRuntime } from '../../src/runtime/createRuntime';
+import { selectServices } from '../../src/runtime/selectServices';
+import { DataModeBanner } from '../DataModeBanner';
+import { fetchDevSession, type DevSession } from '../devSession';
+import { createLocalPush } from '../localPush';
+import { createPretendStore } from '../pretendStore';
+import { addOfflineSwitch, createBrowserDevice } from './browserDevice';
+import { DevPanel } from './panel/DevPanel';
+import { createSimulation } from './simulation';
+
+const SESSION_RETRY_MS = 1000;
+
+/** The dev server listens only once its first import has finished. */
+const waitForSession = (): Promise<DevSession> =>
+  fetchDevSession(location.origin).catch(async () => {
+    await new Promise(resolve => window.setTimeout(resolve, SESSION_RETRY_MS));
+    return waitForSession();
+  });
+
+const startPreview = (session: DevSession) => {
+  const simulation = createSimulation(session);
+  const device = createBrowserDevice(simulation, session.storageKey);
+  const pretendStore = createPretendStore(device.storage, () => {
+    const { isOffline, storeBehaviour } = simulation.getState();
+    return isOffline ? 'unreachable' : storeBehaviour;
+  });
+  const runtime = createRuntime(
+    selectServices(
+      { feed: 'http', push: simulation.getState().push, billing: 'pretend' },
+      {
+        feed: {
+          http: () =>
+            addOfflineSwitch(createHttpFeed(location.origin), simulation),
+        },
+        push: { topics: createTopicPush, local: createLocalPush },
+        billing: { pretend: () => pretendStore },
+      },
+      device,
+    ),
+  );
+  runtime.i18n.on('languageChanged', language => {
+    document.documentElement.lang = language;
+  });
+
+  createRoot(document.getElementById('phone')!).render(
+    <>
+      <DataModeBanner mode={session.mode} />
+      <App runtime={runtime} />
+    </>,
+  );
+  createRoot(document.getElementById('panel')!).render(
+    <DevPanel
+      mode={session.mode}
+      simulation={simulation}
+      pretendStore={pretendStore}
+      onSync={runtime.sync}
+    />,
+  );
+};
+
+void waitForSession().then(startPreview);

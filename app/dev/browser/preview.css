@@ -1,0 +1,79 @@
+@import './panel/panel.css';
+
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../src/assets/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialIcons-Regular;
+  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+}
+
+html {
+  height: 100%;
+  background: #cbd5e1;
+}
+
+/* The body is the phone. The transform keeps fixed-position modals inside it. */
+body {
+  height: 100%;
+  margin: 0;
+  transform: translateZ(0);
+}
+
+#phone {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  overflow: hidden;
+}
+#phone * {
+  scrollbar-width: none;
+}
+
+.waiting {
+  margin: auto;
+  font-family: sans-serif;
+}
+
+/* Simulates the system font size. The second rule mirrors maxFontSizeMultiplier. */
+body {
+  text-size-adjust: calc(var(--font-scale, 1) * 100%);
+}
+[role='banner'],
+[role='tablist'],
+[role='img'] {
+  text-size-adjust: calc(min(var(--font-scale, 1), 1.3) * 100%);
+}
+[aria-hidden='true'],
+#phone > :first-child,
+#panel {
+  text-size-adjust: 100%;
+}
+
+@media (min-width: 860px) {
+  html {
+    display: flex;
+    align-items: center;
+  }
+  body {
+    width: 390px;
+    max-height: 844px;
+    margin-left: calc(50% - 400px);
+  }
+  #phone {
+    border-radius: 16px;
+  }
+}
+.web-page {
+  flex: 1;
+  border: 0;
+}

@@ -1,0 +1,35 @@
+import { resolve } from 'node:path';
+import { defineConfig, loadEnv } from 'vite';
+
+// Libraries ship their browser renderers as `.web.js`; the app has no such files.
+const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+// Some React Native libraries ship JSX in `.js` files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ command, mode }) => {
+  const { PORT = '3000' } = loadEnv(
+    mode,
+    resolve(import.meta.dirname, '..'),
+    'PORT',
+  );
+  const apiUrl = `http://127.0.0.1:${PORT}`;
+  return {
+    root: resolve(import.meta.dirname, 'dev/browser'),
+    clearScreen: false,
+    logLevel: command === 'build' ? 'error' : 'info',
+    define: { global: 'globalThis' },
+    server: { host: '127.0.0.1', proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions,
+      // Without this order moment loads twice and its locales are lost.
+      mainFields: ['browser', 'module', 'main'],
+    },
+    build: {
+      outDir: resolve(import.meta.dirname, 'dist'),
+      emptyOutDir: true,
+      rolldownOptions: { moduleTypes },
+    },
+    optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  };
+});
