@@ -17,6 +17,7 @@ describe.each(TABLE_LAYOUTS)('$sourceId', layout => {
     ['with CRLF line ends', text.replaceAll('\n', '\r\n')],
     ['with a byte-order mark', `\uFEFF${text}`],
     ['with empty rows', `\n${text.replaceAll('\n', `\n\n${delimiter}\n`)}`],
+    ['with decomposed accents', text.normalize('NFD')],
     ['in upper case', text.toUpperCase()],
     ['with its rows reversed', joinLines([header, ...rows.toReversed()])],
     ['with its rows repeated', joinLines([...lines, ...rows])],

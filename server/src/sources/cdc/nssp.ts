@@ -1,5 +1,6 @@
 import { PATHOGENS, type Pathogen } from '@tidemark/core';
 import { defineSource, describeSeries } from '../defineSource';
+import { createRegionFinder } from '../parsing/regionLookup';
 import type { Row } from '../parsing/row';
 import {
   describeDataset,
@@ -30,13 +31,9 @@ const CLAUSES = {
   $order: 'week_end,geography',
 };
 
-const parseRow = (row: Row) => {
-  const regionId = REGION_BY_NAME.get(row.getText('geography'));
+const parseShares = (row: Row, regionId: string) => {
   // A state that sends no data appears with three zeros.
-  if (
-    !regionId ||
-    PATHOGENS.every(pathogen => !row.getNumber(getShareColumn(pathogen)))
-  ) {
+  if (PATHOGENS.every(pathogen => !row.getNumber(getShareColumn(pathogen)))) {
     return [];
   }
   const periodEnd = parseWeekEnd(row.getText('week_end'));
@@ -59,10 +56,16 @@ export const cdcNssp = defineSource({
     role: 'underreport',
     unit: 'emergencyVisitPercent',
   }),
-  read: context =>
-    readSocrata(
+  read: context => {
+    const findRegion = createRegionFinder(context, REGION_BY_NAME);
+    const parseRow = (row: Row) => {
+      const regionId = findRegion(row.getText('geography'));
+      return regionId ? parseShares(row, regionId) : [];
+    };
+    return readSocrata(
       context,
       { datasetId: DATASET_ID, clauses: CLAUSES },
       { columns: COLUMNS, where: { county: 'All' }, parseRow },
-    ),
+    );
+  },
 });

@@ -5,7 +5,7 @@ import { readTable } from '../parsing/table';
 import { parseIsoWeek } from '../parsing/weeks';
 import type { SeriesDescription } from '../source.types';
 import { COUNTRIES, type RateMetric } from './countries';
-import { DATA_URL, ERVISS, REGION_BY_NAME } from './publisher';
+import { createCountryFinder, DATA_URL, ERVISS } from './publisher';
 
 const METRIC_BY_INDICATOR = createLookup<RateMetric>({
   ILIconsultationrate: 'ili',
@@ -43,18 +43,20 @@ export const ervissConsultations = defineSource({
   id: 'ecdc-erviss-consultations',
   name: 'ERVISS primary care consultations',
   series: PATHOGENS.flatMap(describeRates),
-  read: context =>
-    readTable(context, `${DATA_URL}/ILIARIRates.csv`, {
+  read: context => {
+    const findCountry = createCountryFinder(context);
+    return readTable(context, `${DATA_URL}/ILIARIRates.csv`, {
       columns: ['countryname', 'yearweek', 'indicator', 'value'],
       where: { age: 'total' },
       parseRow: row => {
         const metric = METRIC_BY_INDICATOR.get(row.getText('indicator'));
-        const regionId = REGION_BY_NAME.get(row.getText('countryname'));
+        const regionId = findCountry(row.getText('countryname'));
         if (!metric || !regionId) {
           return [];
         }
         const periodEnd = parseIsoWeek(row.getText('yearweek'));
         return [{ regionId, metric, periodEnd, value: row.getNumber('value') }];
       },
-    }),
+    });
+  },
 });

@@ -1,10 +1,17 @@
-import { createRegionLookup } from '../parsing/regionLookup';
+import {
+  createRegionFinder,
+  createRegionLookup,
+} from '../parsing/regionLookup';
+import type { ReadContext } from '../source.types';
 import { COUNTRIES } from './countries';
 
 export const DATA_URL =
   'https://raw.githubusercontent.com/EU-ECDC/Respiratory_viruses_weekly_data/main/data';
 
-export const REGION_BY_NAME = createRegionLookup(Object.keys(COUNTRIES));
+const REGION_BY_NAME = createRegionLookup(Object.keys(COUNTRIES));
+
+export const createCountryFinder = (context: ReadContext) =>
+  createRegionFinder(context, REGION_BY_NAME, ['EU/EEA']);
 
 export const ERVISS = {
   publisher: 'European Centre for Disease Prevention and Control',

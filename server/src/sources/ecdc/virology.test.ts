@@ -28,3 +28,14 @@ it('drops and reports a week whose repeated rows disagree', async () => {
   expect(values).not.toHaveProperty('MT rsv 2027-01-10');
   expect(droppedRows).toEqual(['Conflicting rows for MT rsv 2027-01-10']);
 });
+
+it('reports an unknown country once', async () => {
+  const unknownRow = FINLAND_ROW.replace('Finland', 'Czech Republic');
+
+  const { droppedRows } = await readFixture(
+    'ecdc-erviss-laboratories',
+    joinLines([HEADER, FINLAND_ROW, unknownRow, unknownRow]),
+  );
+
+  expect(droppedRows).toEqual(['Unknown region "czech republic"']);
+});

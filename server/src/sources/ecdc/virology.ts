@@ -6,7 +6,7 @@ import { readTable } from '../parsing/table';
 import { parseIsoWeek } from '../parsing/weeks';
 import type { ReadContext, SeriesDescription } from '../source.types';
 import { COUNTRIES, type Stream } from './countries';
-import { DATA_URL, ERVISS, REGION_BY_NAME } from './publisher';
+import { createCountryFinder, DATA_URL, ERVISS } from './publisher';
 
 // Subtype rows have another `pathogentype`, such as "Influenza A".
 const PATHOGEN_BY_TYPE = createLookup<Pathogen>({
@@ -44,12 +44,13 @@ const describeSentinelPositivity = (): SeriesDescription[] =>
     );
 
 const readVirology = async (context: ReadContext, fileName: string) => {
+  const findCountry = createCountryFinder(context);
   const parts = await readTable(context, `${DATA_URL}/${fileName}`, {
     columns: ['countryname', 'yearweek', 'pathogentype', 'indicator', 'value'],
     where: { age: 'total' },
     parseRow: row => {
       const metric = PATHOGEN_BY_TYPE.get(row.getText('pathogentype'));
-      const regionId = REGION_BY_NAME.get(row.getText('countryname'));
+      const regionId = findCountry(row.getText('countryname'));
       const partName = row.getText('indicator');
       if (!metric || !regionId || !INDICATORS.includes(partName)) {
         return [];

@@ -1,5 +1,6 @@
 import { getRegionNames } from '../../regions/regionNames';
-import { createLookup } from './row';
+import type { ReadContext } from '../source.types';
+import { createLookup, normalizeText, quoteText } from './row';
 
 /**
  * Maps each region's English and local name, and the publisher's own spellings
@@ -17,4 +18,23 @@ export const createRegionLookup = (
     return [names.name.en, names.localName].map(name => [name, regionId]);
   });
   return createLookup({ ...Object.fromEntries(entries), ...aliases });
+};
+
+/**
+ * Looks up region ids in a file whose every name should be known. An unknown
+ * name is reported once, so a renamed region shows without holding the rest.
+ */
+export const createRegionFinder = (
+  context: ReadContext,
+  lookup: ReadonlyMap<string, string>,
+  ignoredNames: string[] = [],
+) => {
+  const reportedNames = new Set(ignoredNames.map(normalizeText));
+  return (name: string): string | undefined => {
+    if (!lookup.has(name) && !reportedNames.has(name)) {
+      reportedNames.add(name);
+      context.reportDroppedRow(`Unknown region ${quoteText(name)}`);
+    }
+    return lookup.get(name);
+  };
 };

@@ -14,8 +14,9 @@ const MISSING_VALUES = new Set(['', 'na', 'n/a']);
 const NUMBER_PATTERN = /^(\d+(\.\d*)?|\.\d+)(e[+-]?\d{1,2})?$/;
 const MAX_QUOTED_LENGTH = 120;
 
+/** NFKC folds full-width characters and decomposed accents. */
 export const normalizeText = (text: string): string =>
-  text.trim().toLowerCase();
+  text.normalize('NFKC').trim().toLowerCase();
 
 /** Publisher text made safe for a one-line error message. */
 export const quoteText = (text: string): string =>

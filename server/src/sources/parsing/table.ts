@@ -11,10 +11,10 @@ interface TableFormat<Value> extends RowFormat<Value> {
   optionalColumns?: readonly string[];
 }
 
-/** The index of `column` in `header`, or -1. NFKC folds full-width letters. */
+/** The index of `column` in `header`, or -1. */
 export const findColumnIndex = (header: string[], column: string): number => {
   const normalizeName = (name: string) =>
-    normalizeText(name.normalize('NFKC')).replaceAll('’', "'");
+    normalizeText(name).replaceAll('’', "'");
   const names = header.map(normalizeName);
   const index = names.indexOf(normalizeName(column));
   if (index !== names.lastIndexOf(normalizeName(column))) {
