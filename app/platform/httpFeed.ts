@@ -23,8 +23,11 @@ const snapshotListSchema = riskSnapshotSchema.array();
 const levelChangeListSchema = levelChangeSchema.array();
 const sourceListSchema = sourceInfoSchema.array();
 
+/** The server's own 404 is JSON. A proxy's must not replace cached figures. */
 const isNotFoundError = (error: unknown): boolean =>
-  isAxiosError(error) && error.response?.status === HttpStatusCode.NotFound;
+  isAxiosError(error) &&
+  error.response?.status === HttpStatusCode.NotFound &&
+  typeof error.response.data?.message === 'string';
 
 export const createHttpFeed = (baseUrl: string): Feed => {
   const client = axios.create({
