@@ -45,6 +45,10 @@ const startPreview = (session: DevSession) => {
   runtime.i18n.on('languageChanged', language => {
     document.documentElement.lang = language;
   });
+  const applyFontScale = () =>
+    document.body.style.setProperty('--font-scale', String(simulation.getState().fontScale));
+  applyFontScale();
+  simulation.subscribe(applyFontScale);
 
   createRoot(document.getElementById('phone')!).render(
     <>
