@@ -33,9 +33,11 @@ export const connectDatabase = ({
     keepAlive: true,
     types,
     onConnect: async client => {
-      await client.query(
-        `set search_path = ${pg.escapeIdentifier(schema)}; set datestyle = iso`,
-      );
+      // Keepalives make PostgreSQL release the locks of a host that vanished.
+      await client.query(`
+        set search_path = ${pg.escapeIdentifier(schema)};
+        set datestyle = iso;
+        set tcp_keepalives_idle = 60`);
     },
   });
   // A lost connection rejects its query, and the pool replaces it. It also

@@ -1,104 +1,103 @@
-import type { CalendarDate } from '@tidemark/core';
+import { countDaysBetween, type CalendarDate, type Unit } from '@tidemark/core';
 import type { HistoryPoint } from '../scoring/history.types';
 import { getSeriesKey } from '../sources/defineSource';
 import type { Observation } from '../sources/source.types';
 import { filterObservations, type ReleaseSeries } from './releaseSeries';
 
+type Point = Pick<Observation, 'periodEnd' | 'value' | 'testCount'>;
+
+/** Consecutive zeros that directly follow an active value. */
+interface ZeroRun {
+  points: Point[];
+  /** No later value follows the zeros. */
+  isOngoing: boolean;
+}
+
 /** A week in which a metric fell from an active level to exactly 0. */
 export interface Collapse {
   metric: string;
   periodEnd: CalendarDate;
-  activeSeriesCount: number;
-  /** One run of consecutive zeros per collapsed series. */
+  /** One per collapsed series. */
   zeroRuns: ZeroRun[];
 }
 
-interface ZeroRun {
-  observations: Point[];
-  /** No later value follows the zeros. */
-  isOngoing: boolean;
-  /** The first zero is stored, so it passed this check or was accepted. */
-  isStored: boolean;
-}
-
-type Point = Pick<Observation, 'periodEnd' | 'value' | 'testCount'>;
-
 const PEAK_WINDOW_WEEKS = 104;
+/** A shorter history may hold no wave, so its peak says little. */
+const MIN_WINDOW_WEEKS = 26;
 const MIN_ACTIVE_SHARE_OF_PEAK = 0.15;
 /** Fewer cases than this can fall to none by chance. */
 const MIN_ACTIVE_CASE_COUNT = 20;
-const MIN_COLLAPSED_SHARE = 0.5;
-const COUNT_UNITS = ['cases', 'admissions', 'emergencyVisits'];
+/** After a longer pause, such as a summer break, the earlier value says little. */
+const MAX_GAP_DAYS = 28;
+/** One or two small regions can fall to 0 by chance. */
+const MIN_COLLAPSED_SERIES = 3;
+const COUNT_UNITS: readonly Unit[] = ['cases', 'admissions', 'emergencyVisits'];
 
-const estimateCaseCount = (point: Point, series: ReleaseSeries): number => {
+const estimateCaseCount = (point: Point, unit: Unit): number => {
   if (point.testCount !== undefined) {
     return (point.value / 100) * point.testCount;
   }
-  return COUNT_UNITS.includes(series.unit) ? point.value : Infinity;
+  return COUNT_UNITS.includes(unit) ? point.value : Infinity;
 };
 
-/** The release's weeks, preceded by the stored weeks that are older. */
-const prependHistory = (series: ReleaseSeries, stored: HistoryPoint[]) => {
-  const oldestPeriodEnd = series.observations[0]?.periodEnd ?? '';
-  return [
-    ...stored.filter(point => point.periodEnd < oldestPeriodEnd),
-    ...series.observations,
-  ].slice(-PEAK_WINDOW_WEEKS);
+/** The zeros of a quiet summer follow small values, so they never match. */
+const isSuddenZero = (points: Point[], index: number, unit: Unit): boolean => {
+  const [previous, point] = [points[index - 1], points[index]];
+  if (!previous?.value || point?.value !== 0) {
+    return false;
+  }
+  const window = points.slice(0, index).slice(-PEAK_WINDOW_WEEKS);
+  const peak = Math.max(...window.map(({ value }) => value));
+  return (
+    window.length >= MIN_WINDOW_WEEKS &&
+    previous.value > peak * MIN_ACTIVE_SHARE_OF_PEAK &&
+    estimateCaseCount(previous, unit) >= MIN_ACTIVE_CASE_COUNT &&
+    countDaysBetween(previous.periodEnd, point.periodEnd) <= MAX_GAP_DAYS
+  );
 };
 
-const getZeroRun = (points: Point[], stored: HistoryPoint[]): ZeroRun => {
+const getZeroRun = (points: Point[]): ZeroRun => {
   const endIndex = points.findIndex(point => point.value > 0);
-  return {
-    observations: endIndex === -1 ? points : points.slice(0, endIndex),
-    isOngoing: endIndex === -1,
-    isStored: stored.some(
-      point => point.periodEnd === points[0]?.periodEnd && point.value === 0,
-    ),
-  };
+  const isOngoing = endIndex === -1;
+  return { points: isOngoing ? points : points.slice(0, endIndex), isOngoing };
 };
 
-/**
- * The weeks in which at least half of a metric's active series fell to 0.
- * A series is active when its previous value is a sizeable share of its peak,
- * so the zeros of a quiet summer, which follow small values, never count.
- */
+/** A zero that is already stored has passed this check or been accepted. */
 export const findCollapses = (
   release: ReleaseSeries[],
   storedPointsByKey: Map<string, HistoryPoint[]>,
 ): Collapse[] => {
-  const weeks = new Map<string, Collapse>();
-  for (const series of release) {
+  const collapses = new Map<string, Collapse>();
+  const reportedSeries = release.filter(one => one.observations.length > 0);
+  for (const series of reportedSeries) {
+    const { metric, unit, observations } = series;
     const stored = storedPointsByKey.get(getSeriesKey(series)) ?? [];
-    const points: Point[] = prependHistory(series, stored);
-    const peak = Math.max(...points.map(point => point.value));
-    const isActive = (point?: Point): boolean =>
-      point !== undefined &&
-      point.value > peak * MIN_ACTIVE_SHARE_OF_PEAK &&
-      estimateCaseCount(point, series) >= MIN_ACTIVE_CASE_COUNT;
-
-    for (const [index, { periodEnd, value }] of points.entries()) {
-      if (!isActive(points[index - 1])) {
-        continue;
+    const points: Point[] = [
+      ...stored.filter(point => point.periodEnd < observations[0]!.periodEnd),
+      ...observations,
+    ];
+    points.forEach(({ periodEnd }, index) => {
+      if (
+        isSuddenZero(points, index, unit) &&
+        stored.find(point => point.periodEnd === periodEnd)?.value !== 0
+      ) {
+        const key = `${metric} ${periodEnd}`;
+        const collapse = collapses.get(key) ?? {
+          metric,
+          periodEnd,
+          zeroRuns: [],
+        };
+        collapse.zeroRuns.push(getZeroRun(points.slice(index)));
+        collapses.set(key, collapse);
       }
-      const { metric } = series;
-      const key = `${metric} ${periodEnd}`;
-      const week = weeks.get(key) ?? {
-        metric,
-        periodEnd,
-        activeSeriesCount: 0,
-        zeroRuns: [],
-      };
-      weeks.set(key, week);
-      week.activeSeriesCount += 1;
-      if (value === 0) {
-        week.zeroRuns.push(getZeroRun(points.slice(index), stored));
-      }
-    }
+    });
   }
-  return [...weeks.values()].filter(
-    week =>
-      week.zeroRuns.length >= week.activeSeriesCount * MIN_COLLAPSED_SHARE,
-  );
+  return [...collapses.values()].filter(({ metric, zeroRuns }) => {
+    const seriesCount = reportedSeries.filter(
+      one => one.metric === metric,
+    ).length;
+    return zeroRuns.length >= Math.min(MIN_COLLAPSED_SERIES, seriesCount);
+  });
 };
 
 /** Once real values follow a collapse, its zeros are weeks with no report. */
@@ -109,8 +108,8 @@ export const removeUnreportedZeros = (
   const unreported = new Set(
     collapses
       .flatMap(collapse => collapse.zeroRuns)
-      .filter(run => !run.isOngoing && !run.isStored)
-      .flatMap(run => run.observations),
+      .filter(run => !run.isOngoing)
+      .flatMap(run => run.points),
   );
   return filterObservations(series, row => !unreported.has(row));
 };

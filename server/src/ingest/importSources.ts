@@ -1,24 +1,18 @@
 import pLimit from 'p-limit';
-import { rebuildFeed } from '../feed/rebuildFeed';
 import type { NewsSource } from '../outbreaks/news.types';
 import type { Source } from '../sources/source.types';
+import { commitReads } from './commitReads';
 import type {
   ImportContext,
   ImportOptions,
   ImportResult,
 } from './import.types';
 import { runWithImportLock } from './importLock';
-import { getNextSourceState, type SourceRead } from './nextSourceState';
+import type { SourceRead } from './nextSourceState';
 import { readSource } from './readSource';
-import { loadSourceStates, saveSourceState } from './sourceStates';
+import { loadSourceStates } from './sourceStates';
 
 const READ_CONCURRENCY = 4;
-const LOG_LEVELS = {
-  unchanged: 'debug',
-  stored: 'info',
-  held: 'warn',
-  failing: 'warn',
-} as const;
 
 const readSources = async (
   context: ImportContext,
@@ -41,65 +35,6 @@ const readSources = async (
   });
   options.signal?.throwIfAborted();
   return reads;
-};
-
-const toImportResult = (
-  { sourceId, result }: SourceRead,
-  changedCount: number,
-): ImportResult => {
-  if (result.kind === 'held' || result.kind === 'failing') {
-    return {
-      sourceId,
-      outcome: result.kind,
-      changedCount,
-      reason: result.reason,
-    };
-  }
-  return {
-    sourceId,
-    outcome: changedCount > 0 ? 'stored' : 'unchanged',
-    changedCount,
-    droppedRows: result.kind === 'release' ? result.droppedRows : undefined,
-  };
-};
-
-/** Commits the observations, the source states and the feed together. */
-const commitReads = async (
-  { db, sources, clock, logger }: ImportContext,
-  reads: SourceRead[],
-  { isFirstImport } = { isFirstImport: false },
-): Promise<ImportResult[]> => {
-  const results: ImportResult[] = [];
-  await db.transaction().execute(async transaction => {
-    const now = clock();
-    for (const read of reads) {
-      const changedCount =
-        read.result.kind === 'release'
-          ? await read.result.release.store(transaction, now)
-          : 0;
-      await saveSourceState(
-        transaction,
-        getNextSourceState(read, changedCount, now),
-      );
-      results.push(toImportResult(read, changedCount));
-    }
-    const changedSourceIds = results
-      .filter(result => result.outcome === 'stored')
-      .map(result => result.sourceId)
-      .filter(sourceId => sources.some(source => source.id === sourceId));
-    if (changedSourceIds.length > 0) {
-      await rebuildFeed(transaction, {
-        sources,
-        changedSourceIds,
-        now,
-        isFirstImport,
-      });
-    }
-  });
-  for (const result of results) {
-    logger[LOG_LEVELS[result.outcome]](result, 'source checked');
-  }
-  return results;
 };
 
 /**

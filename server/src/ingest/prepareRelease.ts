@@ -32,7 +32,7 @@ export const prepareRelease = async (
   source: Source,
   context: ReleaseContext,
 ): Promise<PreparedRelease> => {
-  const { db, state, download, today, reportDroppedRow } = context;
+  const { db, state, download, today, droppedRows, reportDroppedRow } = context;
   const observations = await source.read({
     download,
     today,
@@ -45,7 +45,7 @@ export const prepareRelease = async (
     today,
     reportDroppedRow,
   );
-  const identity = identifyRelease(allWeeks, state, today);
+  const identity = identifyRelease(allWeeks, droppedRows.count, state, today);
   const storedSummary = state?.stored_release ?? null;
   if (identity.digest === storedSummary?.digest) {
     return { summary: storedSummary, store: async () => 0 };
@@ -67,7 +67,7 @@ export const prepareRelease = async (
     series,
     summary,
     collapses,
-    droppedRows: context.droppedRows,
+    droppedRows,
     storedSummary,
     storedDroppedRowCount: state?.dropped_row_count ?? 0,
     storedPointsByKey,
@@ -78,7 +78,7 @@ export const prepareRelease = async (
     throw new ImplausibleReleaseError(holdReason, identity);
   }
 
-  const lastSuccessAt = state?.last_success_at;
+  const lastSuccessAt = storedSummary && state?.last_success_at;
   return {
     summary,
     store: (transaction, now) =>

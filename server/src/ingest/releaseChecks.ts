@@ -56,14 +56,15 @@ const checkCompleteness: ReleaseCheck = release => {
   }
 };
 
+/** A collapse holds the source until most of its series report again. */
 const checkCollapse: ReleaseCheck = ({ collapses }) => {
-  const collapse = collapses.find(({ zeroRuns }) => {
-    const newRuns = zeroRuns.filter(run => run.isOngoing && !run.isStored);
-    return newRuns.length * 2 >= zeroRuns.length;
-  });
+  const collapse = collapses.find(
+    ({ zeroRuns }) =>
+      zeroRuns.filter(run => run.isOngoing).length >= zeroRuns.length / 2,
+  );
   if (collapse) {
-    const { metric, periodEnd, zeroRuns, activeSeriesCount } = collapse;
-    return `Week ending ${periodEnd} not reported: ${metric} fell to 0 in ${zeroRuns.length} of ${activeSeriesCount} active series`;
+    const { metric, periodEnd, zeroRuns } = collapse;
+    return `Week ending ${periodEnd} not reported: ${metric} fell from an active level to 0 in ${zeroRuns.length} series`;
   }
 };
 

@@ -11,10 +11,11 @@ import type {
 
 export const identifyRelease = (
   series: ReleaseSeries[],
+  droppedRowCount: number,
   state: SourceStateRow | undefined,
   today: CalendarDate,
 ): ReleaseIdentity => {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(String(droppedRowCount));
   for (const { observations, ...identity } of series) {
     hash.update(getSeriesKey(identity));
     hash.update(observations.map(row => row.periodEnd).join());
