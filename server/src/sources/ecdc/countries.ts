@@ -48,7 +48,11 @@ export const COUNTRIES: Record<string, Country> = {
     rates: ['ari'],
     rateUnit: 'consultationPercent',
   },
-  CZ: { official: LABORATORIES, summerPause: ['flu', 'rsv'] },
+  // Czechia states its RSV tests for only some weeks.
+  CZ: {
+    official: { ...LABORATORIES, rsv: 'laboratoryCounts' },
+    summerPause: ['flu', 'rsv'],
+  },
   DE: { official: HOSPITALS, rates: ['ari'] },
   DK: { official: LABORATORIES, rates: ['ili'] },
   EE: { official: HOSPITALS, rates: ['ili', 'ari'] },

@@ -43,6 +43,15 @@ const describeSentinelPositivity = (): SeriesDescription[] =>
       }),
     );
 
+/** Swabs stand in while a laboratory series is too young or has stopped. */
+const describeBackupSeries = (): SeriesDescription[] =>
+  describeSentinelPositivity()
+    .filter(({ regionId, pathogen }) => {
+      const stream = COUNTRIES[regionId]?.official[pathogen];
+      return stream === 'laboratories' || stream === 'laboratoryCounts';
+    })
+    .map(description => ({ ...description, role: 'official' }));
+
 const readVirology = async (context: ReadContext, fileName: string) => {
   const findCountry = createCountryFinder(context);
   const parts = await readTable(context, `${DATA_URL}/${fileName}`, {
@@ -101,6 +110,7 @@ export const ervissSentinel = defineSource({
   name: 'ERVISS primary care swabs',
   series: [
     ...describeOfficialSeries('sentinel'),
+    ...describeBackupSeries(),
     ...describeSentinelPositivity(),
   ],
   read: context =>
