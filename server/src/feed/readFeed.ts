@@ -14,7 +14,7 @@ import { readSourceStatuses } from '../ingest/sourceStatus';
 import { getRegionNames } from '../regions/regionNames';
 import type { SeriesDescription, Source } from '../sources/source.types';
 import { getCoverage } from './coverage';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { loadSnapshotHistories, type StoredHistory } from './historyStore';
 import { listSupplyingRegionIds } from './inheritance';
 import { loadLevelChanges } from './levelChanges';

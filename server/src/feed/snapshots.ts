@@ -5,13 +5,14 @@ import {
   type RiskSnapshot,
 } from '@tidemark/core';
 import type { SourceStatus } from '../ingest/sourceStatus';
+import type { SnapshotHistory } from '../scoring/week.types';
 import type { StoredHistory } from './historyStore';
 
 /** Hourly checks would otherwise change every ETag every hour. */
 const UPDATED_AT_STEP_MS = 6 * HOUR_MS;
 
 /** The sources of each input's newest figure. */
-export const listSourceIds = ({ inputs }: StoredHistory): string[] =>
+export const listSourceIds = ({ inputs }: SnapshotHistory): string[] =>
   Object.values(inputs)
     .flatMap(detail => detail.factors ?? detail)
     .map(figure => figure.sourceId);

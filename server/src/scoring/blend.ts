@@ -7,8 +7,14 @@ import {
   type CalendarDate,
   type InputScores,
 } from '@tidemark/core';
+import { findContradictedInput } from './contradiction';
 import { hasEarlySignal } from './earlySignal';
-import type { InputFigures, InputSeries, ScoredFigure } from './figure.types';
+import type {
+  InputFigures,
+  InputSeries,
+  ScoredFigure,
+  ScoredSeries,
+} from './figure.types';
 import { computeTrend } from './trend';
 import type { BlendedWeek, UnconfirmedWeek } from './week.types';
 import { findLatest, getWeekDate } from './weekIndex';
@@ -73,13 +79,23 @@ const imputeExpiredInputs = (
     return expired ? imputeScore(expired, inputs, blend) : null;
   });
 
-/** At least one input must have a figure for `weekIndex` itself. */
+const NO_FIGURES: ScoredSeries = new Map();
+
+/** Null when the week has no usable input. */
 export const blendWeek = (
-  inputs: InputSeries,
+  allInputs: InputSeries,
   weekIndex: number,
-): UnconfirmedWeek => {
+): UnconfirmedWeek | null => {
+  const contradicted = findContradictedInput(allInputs, weekIndex);
+  const inputs = contradicted
+    ? { ...allInputs, [contradicted]: NO_FIGURES }
+    : allInputs;
   const figures = findFiguresInUse(inputs, weekIndex);
   const scores = buildRecord(INPUT_KINDS, kind => figures[kind]?.score ?? null);
+  const baseScore = computeBaseScore(scores);
+  if (baseScore === null) {
+    return null;
+  }
   const sourceDates: BlendedWeek['sourceDates'] = {};
   for (const kind of INPUT_KINDS) {
     if (figures[kind]) {
@@ -89,7 +105,7 @@ export const blendWeek = (
   const blend: BlendedWeek = {
     date: getWeekDate(weekIndex),
     scores,
-    baseScore: computeBaseScore(scores)!,
+    baseScore,
     sourceDates,
     trend: computeTrend(figures),
     hasEarlySignal: hasEarlySignal(inputs, figures),

@@ -1,13 +1,13 @@
 import type { CalendarDate, Unit } from '@tidemark/core';
+import {
+  COVID_CASE_HISTORY_START,
+  HISTORY_START,
+} from '../sources/defineSource';
 import type { SeriesDescription } from '../sources/source.types';
 import type { Figure, Series } from './figure.types';
 import type { HistoryPoint } from './history.types';
 import { getWeekIndex } from './weekIndex';
 
-/** Pandemic measures suppressed flu and RSV until then. */
-const HISTORY_START = '2022-07-01';
-/** Mass testing inflated COVID case counts until then. */
-const COVID_CASES_HISTORY_START = '2023-07-01';
 const CASE_UNITS: readonly Unit[] = ['cases', 'casesPer100k'];
 
 const MAX_POOLED_WEEKS = 3;
@@ -21,7 +21,7 @@ const getHistoryStart = ({
 }: SeriesDescription): CalendarDate => {
   const earliest =
     pathogen === 'covid' && CASE_UNITS.includes(unit)
-      ? COVID_CASES_HISTORY_START
+      ? COVID_CASE_HISTORY_START
       : HISTORY_START;
   return historyStart > earliest ? historyStart : earliest;
 };
@@ -106,3 +106,8 @@ export const estimateUnreported = (
     };
   });
 };
+
+export const listFigureSourceIds = ({ series, positivity }: Figure): string[] =>
+  positivity && positivity.series.sourceId !== series.sourceId
+    ? [series.sourceId, positivity.series.sourceId]
+    : [series.sourceId];

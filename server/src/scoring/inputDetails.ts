@@ -1,10 +1,13 @@
 import {
   INPUT_KINDS,
+  MAX_SNAPSHOT_WEEKS,
   type InputDetail,
   type PublishedFigure,
 } from '@tidemark/core';
+import { findContradictedInput } from './contradiction';
 import type { Figure, InputSeries, ScoredFigure } from './figure.types';
 import type { InputDetails } from './week.types';
+import { findLatest } from './weekIndex';
 
 /** Shortens a computed ratio, and keeps the digits that publishers print. */
 const roundValue = (value: number): number =>
@@ -62,13 +65,20 @@ const describeInput = ({ figure, scale }: ScoredFigure): InputDetail => ({
       : undefined,
 });
 
-/** Each input's newest figure, whether or not it is still in use. */
-export const describeInputs = (inputs: InputSeries): InputDetails => {
+/** Each input's latest figure up to `weekIndex`, whether or not it is in use. */
+export const describeInputs = (
+  inputs: InputSeries,
+  weekIndex: number,
+): InputDetails => {
+  const contradicted = findContradictedInput(inputs, weekIndex);
   const details: InputDetails = {};
   for (const kind of INPUT_KINDS) {
-    const newest = [...inputs[kind].values()].at(-1);
-    if (newest) {
-      details[kind] = describeInput(newest);
+    const latest = findLatest(inputs[kind], weekIndex, MAX_SNAPSHOT_WEEKS);
+    if (latest) {
+      details[kind] = {
+        ...describeInput(latest),
+        isContradicted: kind === contradicted || undefined,
+      };
     }
   }
   return details;

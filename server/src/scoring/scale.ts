@@ -1,26 +1,38 @@
 import { MAX_SCORE, type Unit } from '@tidemark/core';
+import type { SeriesDescription } from '../sources/source.types';
+import {
+  getCalibration,
+  type Calibration,
+  type LevelThresholds,
+} from './calibration';
 import type { Figure, Scale, ScoredFigure, ScoredSeries } from './figure.types';
 
-const WINDOW_WEEKS = 104;
 const MIN_WINDOW_SPAN_WEEKS = 52;
 const MIN_WINDOW_VALUES = 26;
 const LO_QUANTILE = 0.1;
-const HI_QUANTILE = 0.9;
-/** High starts this far along the way from `lo` to `hi`. */
-const HIGH_FRACTION = 0.9;
 const CHANGE_WEEKS = 2;
 
 /** With a lower `hi`, chance alone moves a count across levels. */
 const MIN_COUNT_HI = 20;
-const COUNT_UNITS: readonly Unit[] = ['cases', 'admissions', 'emergencyVisits'];
+export const COUNT_UNITS: readonly Unit[] = [
+  'cases',
+  'admissions',
+  'emergencyVisits',
+];
 
-/** Not capped at 100. Moderate starts at half of High's excess, Very high at twice. */
-export const computeUncappedScore = (value: number, scale: Scale): number => {
-  const ratio = Math.max(
-    0,
-    (value - scale.lo) / (HIGH_FRACTION * (scale.hi - scale.lo)),
-  );
-  return Math.min(50 * ratio, 25 + 25 * ratio);
+/** Linear within each level, and not capped at 100. */
+const computeUncappedScore = (
+  value: number,
+  { lo, hi }: Scale,
+  { moderate, high, veryHigh }: LevelThresholds,
+): number => {
+  const position = Math.max(0, (value - lo) / (hi - lo));
+  if (position < moderate) {
+    return (25 * position) / moderate;
+  }
+  return position < high
+    ? 25 + (25 * (position - moderate)) / (high - moderate)
+    : 50 + (25 * (position - high)) / (veryHigh - high);
 };
 
 const getQuantile = (sorted: readonly number[], quantile: number): number => {
@@ -39,7 +51,8 @@ const insertSorted = (sorted: number[], value: number): void => {
 };
 
 const getScale = (
-  { series: { description } }: Figure,
+  description: SeriesDescription,
+  { hiQuantile }: Calibration,
   sortedWindow: readonly number[],
   windowSpanWeeks: number,
 ): Scale | undefined => {
@@ -48,29 +61,36 @@ const getScale = (
     windowSpanWeeks >= MIN_WINDOW_SPAN_WEEKS
       ? {
           lo: getQuantile(sortedWindow, LO_QUANTILE),
-          hi: getQuantile(sortedWindow, HI_QUANTILE),
+          hi: getQuantile(sortedWindow, hiQuantile),
         }
       : description.fallbackScale;
   const minHi = COUNT_UNITS.includes(description.unit) ? MIN_COUNT_HI : 0;
   return scale && scale.hi > scale.lo && scale.hi >= minHi ? scale : undefined;
 };
 
-/** Scores each of the ascending `figures` against the 104 weeks before it. */
+/** Scores each of one series' ascending `figures` against the weeks before it. */
 export const scoreFigures = (figures: readonly Figure[]): ScoredSeries => {
   const scored = new Map<number, ScoredFigure>();
+  const description = figures[0]?.series.description;
+  if (!description) {
+    return scored;
+  }
+  const calibration = getCalibration(description);
+  const { windowWeeks, thresholds } = calibration;
   const valuesByWeek = new Map<number, number>();
   const sortedWindow: number[] = [];
   let oldestIndex = 0;
   for (const figure of figures) {
     const { weekIndex, value } = figure;
     let oldest = figures[oldestIndex]!;
-    while (weekIndex - oldest.weekIndex > WINDOW_WEEKS) {
+    while (weekIndex - oldest.weekIndex > windowWeeks) {
       sortedWindow.splice(sortedWindow.indexOf(oldest.value), 1);
       oldest = figures[++oldestIndex]!;
     }
-    const scale = getScale(figure, sortedWindow, weekIndex - oldest.weekIndex);
+    const spanWeeks = weekIndex - oldest.weekIndex;
+    const scale = getScale(description, calibration, sortedWindow, spanWeeks);
     if (scale) {
-      const uncappedScore = computeUncappedScore(value, scale);
+      const uncappedScore = computeUncappedScore(value, scale, thresholds);
       const earlierValue = valuesByWeek.get(weekIndex - CHANGE_WEEKS);
       scored.set(weekIndex, {
         figure,
@@ -79,7 +99,8 @@ export const scoreFigures = (figures: readonly Figure[]): ScoredSeries => {
         change:
           earlierValue === undefined
             ? null
-            : uncappedScore - computeUncappedScore(earlierValue, scale),
+            : uncappedScore -
+              computeUncappedScore(earlierValue, scale, thresholds),
       });
     }
     insertSorted(sortedWindow, value);

@@ -1,5 +1,10 @@
-import { INPUT_KINDS } from '@tidemark/core';
-import type { InputCandidates, ScoredSeries } from './figure.types';
+import { buildRecord, INPUT_KINDS } from '@tidemark/core';
+import type {
+  InputCandidates,
+  InputSeries,
+  ScoredSeries,
+} from './figure.types';
+import { listFigureSourceIds } from './figures';
 import { findLatest } from './weekIndex';
 
 /** Longer than a Christmas pause, so that a short gap never switches series. */
@@ -22,23 +27,21 @@ const fillLongGaps = (
 };
 
 /**
- * The first candidate's figures. The next one serves, on its own scale, before
+ * Each input's first candidate. The next one serves, on its own scale, before
  * that series has a score and after it has stopped.
  */
-export const selectFigures = (
-  candidates: readonly ScoredSeries[],
-): ScoredSeries =>
-  candidates.length === 0 ? new Map() : candidates.reduce(fillLongGaps);
+export const selectInputs = (candidates: InputCandidates): InputSeries =>
+  buildRecord(INPUT_KINDS, kind => {
+    const [first = new Map(), ...others] = candidates[kind];
+    return others.reduce(fillLongGaps, first);
+  });
 
 /** Whether any selected figure comes from one of `sourceIds`. */
 export const usesAnySource = (
   candidates: InputCandidates,
   sourceIds: readonly string[],
 ): boolean =>
-  INPUT_KINDS.some(kind =>
-    [...selectFigures(candidates[kind]).values()].some(({ figure }) =>
-      [figure, figure.positivity].some(
-        factor => factor && sourceIds.includes(factor.series.sourceId),
-      ),
-    ),
-  );
+  Object.values(selectInputs(candidates))
+    .flatMap(series => [...series.values()])
+    .flatMap(({ figure }) => listFigureSourceIds(figure))
+    .some(sourceId => sourceIds.includes(sourceId));

@@ -1,5 +1,4 @@
 import {
-  buildRecord,
   INPUT_KINDS,
   isFresh,
   MAX_SNAPSHOT_WEEKS,
@@ -11,8 +10,9 @@ import { blendWeek } from './blend';
 import { confirmWeeks } from './confirmation';
 import type { InputCandidates } from './figure.types';
 import { describeInputs } from './inputDetails';
-import { selectFigures } from './selection';
+import { selectInputs } from './selection';
 import type { SnapshotHistory } from './week.types';
+import { getWeekIndex } from './weekIndex';
 
 export type ConfirmedChange = Pick<
   LevelChange,
@@ -60,16 +60,15 @@ export const updateSnapshotHistory = (
   stored: SnapshotHistory | undefined,
   today: CalendarDate,
 ): HistoryUpdate | null => {
-  const inputs = buildRecord(INPUT_KINDS, kind =>
-    selectFigures(candidates[kind]),
-  );
+  const inputs = selectInputs(candidates);
   const weekIndexes = [
     ...new Set(INPUT_KINDS.flatMap(kind => [...inputs[kind].keys()])),
   ].sort((first, second) => first - second);
   const weeks = confirmWeeks(
     weekIndexes
       .slice(-MAX_SNAPSHOT_WEEKS)
-      .map(weekIndex => blendWeek(inputs, weekIndex)),
+      .map(weekIndex => blendWeek(inputs, weekIndex))
+      .filter(week => week !== null),
     stored?.weeks ?? [],
   );
   const newest = weeks.at(-1);
@@ -78,7 +77,7 @@ export const updateSnapshotHistory = (
   }
   const history: SnapshotHistory = {
     weeks,
-    inputs: describeInputs(inputs),
+    inputs: describeInputs(inputs, getWeekIndex(newest.blend.date)),
     announcedLevel:
       stored?.announcedLevel ?? newest.confirmation.confirmedLevel,
   };
