@@ -1,6 +1,6 @@
 import { PATHOGENS, type Pathogen } from '@tidemark/core';
 import { defineSource, describeSeries } from '../defineSource';
-import { groupBy } from '../parsing/readings';
+import { listGroups } from '../parsing/readings';
 import { createLookup, type Row } from '../parsing/row';
 import {
   describeDataset,
@@ -75,7 +75,7 @@ export const cdcNwss = defineSource({
       { datasetId: DATASET_ID, clauses: CLAUSES },
       { columns: [...GROUP_COLUMNS, 'wval'], parseRow },
     );
-    const nation = groupBy(
+    const nation = listGroups(
       states,
       ({ metric, periodEnd }) => `${metric} ${periodEnd}`,
     )

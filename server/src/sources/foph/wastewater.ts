@@ -1,7 +1,7 @@
 import { getWeekEnd, PATHOGENS, type Pathogen } from '@tidemark/core';
 import { defineSource, describeSeries } from '../defineSource';
 import {
-  groupBy,
+  listGroups,
   joinParts,
   sumBy,
   sumViralTargets,
@@ -60,11 +60,13 @@ const parseSample = (row: Row): Sample[] => {
 
 /** The population-weighted mean of each plant's mean, for one target and week. */
 const averagePlants = (samples: [Sample, ...Sample[]]): ReadingPart => {
-  const plants = groupBy(samples, sample => sample.plant).map(plantSamples => ({
-    population:
-      sumBy(plantSamples, sample => sample.population) / plantSamples.length,
-    load: sumBy(plantSamples, sample => sample.load) / plantSamples.length,
-  }));
+  const plants = listGroups(samples, sample => sample.plant).map(
+    plantSamples => ({
+      population:
+        sumBy(plantSamples, sample => sample.population) / plantSamples.length,
+      load: sumBy(plantSamples, sample => sample.load) / plantSamples.length,
+    }),
+  );
   const meanLoad =
     sumBy(plants, plant => plant.load * plant.population) /
     sumBy(plants, plant => plant.population);
@@ -110,7 +112,7 @@ export const fophWastewater = defineSource({
         parseRow: parseSample,
       },
     );
-    const parts = groupBy(
+    const parts = listGroups(
       samples,
       sample => `${sample.target} ${sample.periodEnd}`,
     ).map(averagePlants);

@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import type { Observation, ReadContext } from '../source.types';
 
 /** An observation whose value may be missing. `defineSource` omits those. */
@@ -25,22 +26,10 @@ export const sumBy = <Item>(
   getValue: (item: Item) => number,
 ): number => items.reduce((sum, item) => sum + getValue(item), 0);
 
-export const groupBy = <Item>(
+export const listGroups = <Item>(
   items: readonly Item[],
   getKey: (item: Item) => string,
-): [Item, ...Item[]][] => {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
-  return [...groups.values()];
-};
+) => [...groupBy(items, getKey).values()] as [Item, ...Item[]][];
 
 /** One of several rows that together give a week's value. */
 export interface ReadingPart extends Reading {
@@ -59,7 +48,7 @@ export const joinParts = (
     metric: string,
   ) => Measurement,
 ): Reading[] =>
-  groupBy(
+  listGroups(
     parts,
     part => `${part.regionId} ${part.metric} ${part.periodEnd}`,
   ).flatMap(group => {

@@ -1,7 +1,7 @@
 import { addDays, type Pathogen } from '@tidemark/core';
 import { GERMAN_STATES } from '../../regions/subregions';
 import { defineSource, describeSeries } from '../defineSource';
-import { groupBy, sumBy, type Reading } from '../parsing/readings';
+import { listGroups, sumBy, type Reading } from '../parsing/readings';
 import { readTable } from '../parsing/table';
 import { parseIsoWeek } from '../parsing/weeks';
 import type { ReadContext } from '../source.types';
@@ -99,7 +99,7 @@ export const rkiInfluenza = defineSource({
       getFileUrl(FLU_REPOSITORY, 'IfSG_Influenzafaelle.tsv'),
       'flu',
     );
-    const zeros = groupBy(rows, row => row.reading.periodEnd).flatMap(
+    const zeros = listGroups(rows, row => row.reading.periodEnd).flatMap(
       weekRows => listOmittedZeros(weekRows, hasDroppedRows),
     );
     return [...rows.map(row => row.reading), ...zeros];

@@ -5,7 +5,7 @@ import {
   describeSeries,
   HISTORY_START,
 } from '../defineSource';
-import { computePercent, groupBy, sumBy } from '../parsing/readings';
+import { computePercent, listGroups, sumBy } from '../parsing/readings';
 import { InvalidRowError, type Row } from '../parsing/row';
 import { readTable } from '../parsing/table';
 import { parseMmwrWeek } from '../parsing/weeks';
@@ -99,10 +99,10 @@ const readWeeklyTotals = async (
       },
     },
   );
-  const distinctRows = groupBy(rows, row => JSON.stringify(row)).map(
+  const distinctRows = listGroups(rows, row => JSON.stringify(row)).map(
     ([row]) => row,
   );
-  return groupBy(distinctRows, row => row.periodEnd).map(weekRows => {
+  return listGroups(distinctRows, row => row.periodEnd).map(weekRows => {
     const visitCount = sumBy(weekRows, row => row.visitCount);
     const totalCount = sumBy(weekRows, row => row.totalCount);
     const value = totalColumn

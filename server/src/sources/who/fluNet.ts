@@ -2,7 +2,7 @@ import { addWeeks } from '@tidemark/core';
 import { defineSource, describeSeries, getSeriesKey } from '../defineSource';
 import {
   computePositivity,
-  groupBy,
+  listGroups,
   sumBy,
   type Reading,
 } from '../parsing/readings';
@@ -86,7 +86,7 @@ const selectStream = (
     );
   // Descending order of origin makes "sentinel" win a tie.
   const byOrigin = series.toSorted((a, b) => b.origin.localeCompare(a.origin));
-  const streams = groupBy(byOrigin, ({ origin }) => origin)
+  const streams = listGroups(byOrigin, ({ origin }) => origin)
     .map(stream => stream.map(({ reading }) => reading))
     .filter(isPlausible)
     .sort((a, b) => countRecentTests(b) - countRecentTests(a));
@@ -124,7 +124,7 @@ export const whoFluNet = defineSource({
       columns: COLUMNS,
       parseRow,
     });
-    return groupBy(rows, ({ reading }) => getSeriesKey(reading)).flatMap(
+    return listGroups(rows, ({ reading }) => getSeriesKey(reading)).flatMap(
       series => selectStream(series, addWeeks(context.today, -52)),
     );
   },
