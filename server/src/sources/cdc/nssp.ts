@@ -52,10 +52,13 @@ export const cdcNssp = defineSource({
   id: 'cdc-nssp',
   name: 'CDC NSSP emergency department visits',
   lagDays: 4,
-  series: describeSeries(NATION_AND_STATES, PATHOGENS, {
-    role: 'underreport',
-    unit: 'emergencyVisitPercent',
-  }),
+  // Also the official input where admissions are too few or too recent to score.
+  series: (['underreport', 'official'] as const).flatMap(role =>
+    describeSeries(NATION_AND_STATES, PATHOGENS, {
+      role,
+      unit: 'emergencyVisitPercent',
+    }),
+  ),
   read: context => {
     const findRegion = createRegionFinder(context, REGION_BY_NAME);
     const parseRow = (row: Row) => {
