@@ -5,16 +5,10 @@ import {
   isFresh,
   MAX_SCORE,
   type CalendarDate,
-  type InputScores,
 } from '@tidemark/core';
 import { findContradictedInput } from './contradiction';
 import { hasEarlySignal } from './earlySignal';
-import type {
-  InputFigures,
-  InputSeries,
-  ScoredFigure,
-  ScoredSeries,
-} from './figure.types';
+import type { InputFigures, InputSeries, ScoredFigure } from './figure.types';
 import { computeTrend } from './trend';
 import type { BlendedWeek, UnconfirmedWeek } from './week.types';
 import { findLatest, getWeekDate } from './weekIndex';
@@ -66,31 +60,16 @@ const imputeScore = (
   return Math.min(MAX_SCORE, Math.max(0, expired.score + change));
 };
 
-const imputeExpiredInputs = (
-  inputs: InputSeries,
-  weekIndex: number,
-  blend: BlendedWeek,
-): InputScores =>
-  buildRecord(INPUT_KINDS, kind => {
-    if (blend.scores[kind] !== null) {
-      return blend.scores[kind];
-    }
-    const expired = findLatest(inputs[kind], weekIndex, MAX_IMPUTED_WEEKS);
-    return expired ? imputeScore(expired, inputs, blend) : null;
-  });
-
-const NO_FIGURES: ScoredSeries = new Map();
-
 /** Null when the week has no usable input. */
 export const blendWeek = (
-  allInputs: InputSeries,
+  inputs: InputSeries,
   weekIndex: number,
 ): UnconfirmedWeek | null => {
-  const contradicted = findContradictedInput(allInputs, weekIndex);
-  const inputs = contradicted
-    ? { ...allInputs, [contradicted]: NO_FIGURES }
-    : allInputs;
   const figures = findFiguresInUse(inputs, weekIndex);
+  const contradicted = findContradictedInput(inputs, weekIndex);
+  if (contradicted) {
+    figures[contradicted] = undefined;
+  }
   const scores = buildRecord(INPUT_KINDS, kind => figures[kind]?.score ?? null);
   const baseScore = computeBaseScore(scores);
   if (baseScore === null) {
@@ -110,13 +89,18 @@ export const blendWeek = (
     trend: computeTrend(figures),
     hasEarlySignal: hasEarlySignal(inputs, figures),
   };
+  const imputedScores = buildRecord(INPUT_KINDS, kind => {
+    const expired =
+      !figures[kind] &&
+      kind !== contradicted &&
+      findLatest(inputs[kind], weekIndex, MAX_IMPUTED_WEEKS);
+    return expired ? imputeScore(expired, inputs, blend) : scores[kind];
+  });
   return {
     blend,
     carriedWeekCounts: buildRecord(INPUT_KINDS, kind =>
       figures[kind] ? weekIndex - figures[kind].figure.weekIndex : null,
     ),
-    imputedScore: computeBaseScore(
-      imputeExpiredInputs(inputs, weekIndex, blend),
-    )!,
+    imputedScore: computeBaseScore(imputedScores) ?? baseScore,
   };
 };

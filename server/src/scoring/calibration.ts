@@ -26,13 +26,12 @@ const DEFAULT_CALIBRATION: Calibration = {
 const FITTED_WINDOW = { windowWeeks: 156, hiQuantile: 0.95 };
 
 const HOSPITAL_THRESHOLDS: Record<Pathogen, LevelThresholds> = {
-  flu: { moderate: 0.45, high: 0.7, veryHigh: 1.4 },
-  rsv: { moderate: 0.35, high: 0.55, veryHigh: 0.9 },
-  covid: { moderate: 0.45, high: 0.6, veryHigh: 1 },
+  flu: { moderate: 0.45, high: 0.65, veryHigh: 1.2 },
+  rsv: { moderate: 0.35, high: 0.5, veryHigh: 0.8 },
+  covid: { moderate: 0.45, high: 0.6, veryHigh: 0.9 },
 };
 
-/** Single samples spike, so Very high is far above High. */
-const WASTEWATER_THRESHOLDS = { moderate: 0.3, high: 0.55, veryHigh: 2 };
+const WASTEWATER_THRESHOLDS = { moderate: 0.35, high: 0.7, veryHigh: 1.4 };
 
 const HOSPITAL_UNITS: readonly Unit[] = [
   'admissions',

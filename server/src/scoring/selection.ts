@@ -30,11 +30,18 @@ const fillLongGaps = (
  * Each input's first candidate. The next one serves, on its own scale, before
  * that series has a score and after it has stopped.
  */
-export const selectInputs = (candidates: InputCandidates): InputSeries =>
-  buildRecord(INPUT_KINDS, kind => {
+export const selectInputs = (candidates: InputCandidates): InputSeries => {
+  const inputs = buildRecord(INPUT_KINDS, (kind): ScoredSeries => {
     const [first = new Map(), ...others] = candidates[kind];
     return others.reduce(fillLongGaps, first);
   });
+  // A figure that is serving as the official input must not count twice.
+  const unusedFigures = [...inputs.underreport].filter(
+    ([weekIndex, { figure }]) =>
+      figure.point !== inputs.official.get(weekIndex)?.figure.point,
+  );
+  return { ...inputs, underreport: new Map(unusedFigures) };
+};
 
 /** Whether any selected figure comes from one of `sourceIds`. */
 export const usesAnySource = (
