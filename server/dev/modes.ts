@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { parseSettings, type Config, type Environment } from '../src/config';
 import type { Publishers } from '../src/ingest/import.types';
 import { createLivePublishers } from '../src/ingest/livePublishers';
-import { NotFoundError } from '../src/sources/errors';
-import { createRecordedDownloader } from './recordedDownload';
+import {
+  createRecordedDownloader,
+  openOfflineSession,
+} from './recordedDownload';
 import { hideUnpublishedWeeks } from './replaySource';
 import { resolveRepositoryPath } from './repositoryPath';
 import { createSampleNewsSources } from './sampleReports';
@@ -38,10 +40,7 @@ export const createSampleMode = (startTime: number): DevMode => {
     publishers: {
       sources: createSampleSources(toUtcDate(startTime)),
       newsSources: createSampleNewsSources(shiftedClock.clock),
-      openDownloadSession: () => ({
-        download: url => Promise.reject(new NotFoundError(url)),
-        receivedValidators: {},
-      }),
+      openDownloadSession: openOfflineSession,
     },
     pastImportDays: [8, 1],
   };

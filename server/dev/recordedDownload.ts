@@ -52,3 +52,9 @@ export const createRecordedDownloader = (recordingsDirectory: string) => {
 /** A `Download` over the recordings that never reports "not modified". */
 export const createRecordedDownload = (recordingsDirectory: string): Download =>
   createRecordedDownloader(recordingsDirectory)({}).download;
+
+/** For sources that invent their data: every URL is not found. */
+export const openOfflineSession = (): DownloadSession => ({
+  download: url => Promise.reject(new NotFoundError(url)),
+  receivedValidators: {},
+});

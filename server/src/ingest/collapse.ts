@@ -1,5 +1,6 @@
 import { countDaysBetween, type CalendarDate, type Unit } from '@tidemark/core';
 import type { HistoryPoint } from '../scoring/history.types';
+import { COUNT_UNITS } from '../scoring/scale';
 import { getSeriesKey } from '../sources/defineSource';
 import type { Observation } from '../sources/source.types';
 import { filterObservations, type ReleaseSeries } from './releaseSeries';
@@ -31,7 +32,6 @@ const MIN_ACTIVE_CASE_COUNT = 20;
 const MAX_GAP_DAYS = 28;
 /** One or two small regions can fall to 0 by chance. */
 const MIN_COLLAPSED_SERIES = 3;
-const COUNT_UNITS: readonly Unit[] = ['cases', 'admissions', 'emergencyVisits'];
 
 const estimateCaseCount = (point: Point, unit: Unit): number => {
   if (point.testCount !== undefined) {
