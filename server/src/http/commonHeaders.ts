@@ -1,7 +1,7 @@
 import type { Clock } from '../clock';
 
 // Constants, because @fastify/helmet rebuilds its middleware on every request.
-const SECURITY_HEADERS = {
+export const SECURITY_HEADERS = {
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   'referrer-policy': 'no-referrer',
   'strict-transport-security': 'max-age=31536000',
@@ -9,16 +9,16 @@ const SECURITY_HEADERS = {
   'x-frame-options': 'DENY',
 };
 
-/** The headers of every response. Phones take `date` as the server's time. */
-export const createCommonHeaders = (clock: Clock) => {
+/** Phones take the Date header as the server's time, so it follows `clock`. */
+export const createDateHeader = (clock: Clock): (() => string) => {
   let formattedSecond: number | undefined;
-  const headers = { ...SECURITY_HEADERS, date: '' };
-  return (): Record<string, string> => {
+  let header = '';
+  return () => {
     const second = Math.floor(clock() / 1000);
     if (second !== formattedSecond) {
       formattedSecond = second;
-      headers.date = new Date(second * 1000).toUTCString();
+      header = new Date(second * 1000).toUTCString();
     }
-    return headers;
+    return header;
   };
 };

@@ -1,31 +1,58 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, {
+  type FastifyInstance,
+  type FastifyReply,
+  type onRequestHookHandler,
+} from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { ApiOptions } from './api.types';
-import { createCommonHeaders } from './commonHeaders';
+import { createDateHeader, SECURITY_HEADERS } from './commonHeaders';
 import { registerDocs } from './docs';
 import { createErrorHandler, HttpError } from './errors';
 import { registerFeedRoutes } from './feedRoutes';
 import { createFeedStore } from './feedStore';
-import { registerRateLimit } from './rateLimit';
-import { createResourceSender } from './responseCache';
+import { createRateLimitHook } from './rateLimit';
+import { READ_METHODS, registerResponseCache } from './responseCache';
 import { registerServiceRoutes } from './serviceRoutes';
 
-const ALLOWED_METHODS = ['GET', 'HEAD'];
+/** High, because one address can be a carrier's NAT or a CDN's edge. */
+const DEFAULT_RATE_LIMIT_PER_MINUTE = 60_000;
+/** A cache miss costs far more CPU time than a hit, so it has its own limit. */
+const CACHE_MISS_SHARE = 0.1;
+const MIN_CACHE_MISS_LIMIT = 100;
 const REQUEST_TIMEOUT_MS = 10_000;
 const SOCKET_IDLE_TIMEOUT_MS = 75_000;
 const DEFAULT_DRAIN_TIMEOUT_MS = 5_000;
+
+/** Runs before the body is read. */
+const rejectWriteMethod: onRequestHookHandler = (request, _reply, done) => {
+  if (request.is404 && !READ_METHODS.includes(request.method)) {
+    const allow = READ_METHODS.join(', ');
+    done(new HttpError(405, 'The API is read-only', { allow }));
+  } else {
+    done();
+  }
+};
 
 /** The API, not yet listening. It polls the database until it is closed. */
 export const createApi = async (
   options: ApiOptions,
 ): Promise<FastifyInstance> => {
-  const { drainTimeoutMs = DEFAULT_DRAIN_TIMEOUT_MS } = options;
-  const getCommonHeaders = createCommonHeaders(options.clock);
+  const {
+    clock,
+    rateLimitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
+    drainTimeoutMs = DEFAULT_DRAIN_TIMEOUT_MS,
+  } = options;
+  const cacheMissLimit = Math.max(
+    rateLimitPerMinute * CACHE_MISS_SHARE,
+    MIN_CACHE_MISS_LIMIT,
+  );
   const handleError = createErrorHandler(options.logger);
-  const store = createFeedStore(options);
+  const getDateHeader = createDateHeader(clock);
+  const setCommonHeaders = (reply: FastifyReply) =>
+    reply.headers({ ...SECURITY_HEADERS, date: getDateHeader() });
 
   const api = Fastify({
     // Fastify's request logs contain the client's address.
@@ -36,44 +63,35 @@ export const createApi = async (
     // A draining process can still answer from memory.
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) =>
-      handleError(error, request, reply.headers(getCommonHeaders())),
+      handleError(error, request, setCommonHeaders(reply)),
   });
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(handleError);
-  api.decorate('refreshFeed', store.reload);
-
-  api.addHook('onRequest', (request, reply, done) => {
-    reply.headers(getCommonHeaders());
-    // Refused here, before the body is read.
-    if (!ALLOWED_METHODS.includes(request.method) && request.is404) {
-      const allow = ALLOWED_METHODS.join(', ');
-      done(new HttpError(405, 'The API is read-only', { allow }));
-    } else {
-      done();
-    }
+  api.setNotFoundHandler(() => {
+    throw new HttpError(404, 'Unknown route; / lists the routes');
   });
+
+  api.addHook('onRequest', createRateLimitHook(rateLimitPerMinute, clock));
+  const clearCache = registerResponseCache(api, getDateHeader);
+  // Only cache misses reach the hooks below.
+  api.addHook('onRequest', createRateLimitHook(cacheMissLimit, clock));
+  api.addHook('onRequest', rejectWriteMethod);
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    setCommonHeaders(reply);
+    done();
+  });
+
+  const store = createFeedStore(options, clearCache);
+  api.decorate('refreshFeed', store.reload);
   api.addHook('preClose', async () => {
     store.stopPolling();
     setTimeout(() => api.server.closeAllConnections(), drainTimeoutMs).unref();
   });
 
-  const limitCacheMiss = await registerRateLimit(
-    api,
-    options.rateLimitPerMinute,
-  );
-  const sendResource = createResourceSender(limitCacheMiss);
   await registerDocs(api);
-  registerFeedRoutes(api, {
-    store,
-    sendResource,
-    sources: [...options.sources, ...options.newsSources],
-  });
-  registerServiceRoutes(api, { store, sendResource });
-  api.setNotFoundHandler({ preHandler: api.rateLimit() }, () => {
-    throw new HttpError(404, 'Unknown route; / lists the routes');
-  });
-
+  registerFeedRoutes(api, store, [...options.sources, ...options.newsSources]);
+  registerServiceRoutes(api, store);
   await store.startPolling();
   return api;
 };

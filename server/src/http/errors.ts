@@ -43,7 +43,7 @@ export const createErrorHandler =
     if (!httpError) {
       // The route's pattern only: the request would carry the client's address.
       const route = request.routeOptions.url;
-      logger.error({ err: error, route }, 'Request failed');
+      logger.error({ err: error, route }, 'request failed');
     }
     const { statusCode, message, headers } =
       httpError ?? new HttpError(500, 'Internal server error');

@@ -1,8 +1,5 @@
 import {
-  DEFAULT_SNAPSHOT_WEEKS,
   levelChangeSchema,
-  MAX_SNAPSHOT_WEEKS,
-  OUTBREAK_PATHOGENS,
   outbreakPageSchema,
   regionSchema,
   riskSnapshotSchema,
@@ -12,47 +9,22 @@ import {
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { getReportPage, isValidCursor } from '../outbreaks/paging';
+import { getReportPage } from '../outbreaks/paging';
 import { errorSchema, HttpError } from './errors';
 import type { FeedState, FeedStore } from './feedStore';
 import { selectRecentWeeks } from './recentWeeks';
-import type { SendResource } from './responseCache';
+import {
+  outbreaksQuerySchema,
+  regionParamsSchema,
+  snapshotsQuerySchema,
+} from './requestSchemas';
 
 const RETRY_AFTER_SECONDS = 30;
 const tags = ['Feed'];
-
-// Any string: an id that is malformed is unknown too, and so a 404.
-const regionParamsSchema = z.object({
-  regionId: z.string().describe('An id from /v1/regions, such as DE-BY'),
-});
-
-const snapshotsQuerySchema = z.object({
-  weeks: z.coerce
-    .number(`expected an integer from 1 to ${MAX_SNAPSHOT_WEEKS}`)
-    .int()
-    .min(1)
-    .max(MAX_SNAPSHOT_WEEKS)
-    .default(DEFAULT_SNAPSHOT_WEEKS)
-    .describe("Weeks counted back from each pathogen's newest snapshot"),
-});
-
-const outbreaksQuerySchema = z.object({
-  pathogen: z
-    .enum(
-      ['', ...OUTBREAK_PATHOGENS],
-      `expected one of ${OUTBREAK_PATHOGENS.join(', ')}`,
-    )
-    .default('')
-    .describe('Empty for all'),
-  cursor: z
-    .string()
-    .refine(
-      cursor => !cursor || isValidCursor(cursor),
-      'expected the nextCursor of an earlier page',
-    )
-    .default('')
-    .describe('nextCursor of the previous page; empty for the first page'),
-});
+// Phones revalidate every time, so pull to refresh reaches the server or CDN.
+const config = {
+  cacheControl: 'public, max-age=0, s-maxage=300, stale-if-error=86400',
+};
 
 const badParameterSchema = errorSchema.describe('Invalid parameter');
 const unknownRegionSchema = errorSchema.describe('Unknown region');
@@ -90,15 +62,11 @@ const getRegionEntry = <Entry>(
   return entry;
 };
 
-interface FeedRouteOptions {
-  store: FeedStore;
-  sendResource: SendResource;
-  sources: readonly SourceInfo[];
-}
-
+/** Handlers must be synchronous, or a replaced state's response gets cached. */
 export const registerFeedRoutes = (
   api: FastifyInstance,
-  { store, sendResource, sources }: FeedRouteOptions,
+  store: FeedStore,
+  sources: SourceInfo[],
 ): void => {
   const routes = api.withTypeProvider<ZodTypeProvider>();
 
@@ -108,14 +76,8 @@ export const registerFeedRoutes = (
       summary: 'The regions that have had a score',
       response: { 200: z.array(regionSchema).describe('Ordered by id') },
     },
-    handler: (request, reply) => {
-      const { feed, responseCache } = requireRegions(store);
-      sendResource(request, reply, {
-        cache: responseCache,
-        key: 'regions',
-        buildBody: () => feed.regions,
-      });
-    },
+    config,
+    handler: () => requireRegions(store).feed.regions,
   });
 
   routes.get('/v1/regions/:regionId/snapshots', {
@@ -130,16 +92,11 @@ export const registerFeedRoutes = (
         404: unknownRegionSchema,
       },
     },
-    handler: (request, reply) => {
-      const { regionId } = request.params;
-      const { weeks } = request.query;
-      const { feed, responseCache } = requireRegions(store);
-      const snapshots = getRegionEntry(feed.snapshotsByRegion, regionId);
-      sendResource(request, reply, {
-        cache: responseCache,
-        key: `snapshots ${regionId} ${weeks}`,
-        buildBody: () => selectRecentWeeks(snapshots, weeks),
-      });
+    config,
+    handler: ({ params, query }) => {
+      const { snapshotsByRegion } = requireRegions(store).feed;
+      const snapshots = getRegionEntry(snapshotsByRegion, params.regionId);
+      return selectRecentWeeks(snapshots, query.weeks);
     },
   });
 
@@ -153,15 +110,10 @@ export const registerFeedRoutes = (
         404: unknownRegionSchema,
       },
     },
-    handler: (request, reply) => {
-      const { regionId } = request.params;
-      const { feed, responseCache } = requireRegions(store);
-      const changes = getRegionEntry(feed.levelChangesByRegion, regionId);
-      sendResource(request, reply, {
-        cache: responseCache,
-        key: `alerts ${regionId}`,
-        buildBody: () => changes,
-      });
+    config,
+    handler: ({ params }) => {
+      const { levelChangesByRegion } = requireRegions(store).feed;
+      return getRegionEntry(levelChangesByRegion, params.regionId);
     },
   });
 
@@ -175,14 +127,10 @@ export const registerFeedRoutes = (
         400: badParameterSchema,
       },
     },
-    handler: (request, reply) => {
-      const { pathogen, cursor } = request.query;
-      const { reportIndex, responseCache } = requireState(store);
-      sendResource(request, reply, {
-        cache: responseCache,
-        key: `outbreaks ${pathogen} ${cursor}`,
-        buildBody: () => getReportPage(reportIndex[pathogen || 'all'], cursor),
-      });
+    config,
+    handler: ({ query }) => {
+      const reports = requireState(store).reportIndex[query.pathogen || 'all'];
+      return getReportPage(reports, query.cursor);
     },
   });
 
@@ -192,13 +140,7 @@ export const registerFeedRoutes = (
       summary: 'The publishers of the figures and the news, with their terms',
       response: { 200: z.array(sourceInfoSchema).describe('News last') },
     },
-    handler: (request, reply) => {
-      sendResource(request, reply, {
-        cache: requireState(store).responseCache,
-        key: 'sources',
-        // Parsing strips the fields that are not in the contract.
-        buildBody: () => sources.map(source => sourceInfoSchema.parse(source)),
-      });
-    },
+    config,
+    handler: () => sources,
   });
 };

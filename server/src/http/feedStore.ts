@@ -5,7 +5,6 @@ import { readLevelRises } from '../outbreaks/levelRises';
 import { buildReportIndex, type ReportIndex } from '../outbreaks/paging';
 import { readReports, readReportsVersion } from '../outbreaks/readReports';
 import type { ApiOptions } from './api.types';
-import { createResponseCache, type ResponseCache } from './responseCache';
 
 const DEFAULT_REFRESH_INTERVAL_MS = 15_000;
 const DEFAULT_REFRESH_TIMEOUT_MS = 30_000;
@@ -16,8 +15,6 @@ export interface FeedState {
   feed: Feed;
   reportIndex: ReportIndex;
   statuses: SourceStatus[];
-  /** Replaced with the state, so that it never needs invalidating. */
-  responseCache: ResponseCache;
 }
 
 export interface FeedStore {
@@ -60,8 +57,7 @@ const loadState = (
         ...(await readReports(transaction, now)),
         ...(await readLevelRises(transaction, feed, sources)),
       ]);
-      const responseCache = createResponseCache();
-      return { version, feed, reportIndex, statuses, responseCache };
+      return { version, feed, reportIndex, statuses };
     });
 
 /** A connection that stops responding would otherwise block every later poll. */
@@ -77,8 +73,14 @@ const rejectOnTimeout = <Result>(
     promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
-/** Holds the served data in memory. A failed refresh keeps the last state. */
-export const createFeedStore = (options: ApiOptions): FeedStore => {
+/**
+ * Holds the served data in memory. A failed refresh keeps the last state.
+ * `onChange` is called when `getState` or `hasRefreshFailed` changes.
+ */
+export const createFeedStore = (
+  options: ApiOptions,
+  onChange: () => void,
+): FeedStore => {
   const {
     logger,
     refreshIntervalMs = DEFAULT_REFRESH_INTERVAL_MS,
@@ -90,23 +92,31 @@ export const createFeedStore = (options: ApiOptions): FeedStore => {
   let pollTimer: NodeJS.Timeout | undefined;
   let lastRefresh: Promise<unknown> = Promise.resolve();
 
+  const updateState = (nextState: typeof state, nextHasFailed: boolean) => {
+    if (nextState !== state || nextHasFailed !== hasFailed) {
+      state = nextState;
+      hasFailed = nextHasFailed;
+      onChange();
+    }
+  };
+
   // Refreshes run in sequence, so that an older state never replaces a newer.
   const refreshState = ({ isForced }: { isForced: boolean }): Promise<void> => {
     const refresh = lastRefresh.then(async () => {
-      state = await rejectOnTimeout(
+      const loadedState = await rejectOnTimeout(
         loadState(options, isForced ? undefined : state),
         refreshTimeoutMs,
       );
       if (hasFailed) {
-        logger.info('Feed refresh recovered');
+        logger.info('feed refresh recovered');
       }
-      hasFailed = false;
+      updateState(loadedState, false);
     });
     lastRefresh = refresh.catch(error => {
       if (!hasFailed && isPolling) {
-        logger.error({ err: error }, 'Feed refresh failed');
+        logger.error({ err: error }, 'feed refresh failed');
       }
-      hasFailed = true;
+      updateState(state, true);
     });
     return refresh;
   };

@@ -1,59 +1,64 @@
 import { hash, randomUUID } from 'node:crypto';
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { onRequestHookHandler } from 'fastify';
+import ipaddr from 'ipaddr.js';
+import type { Clock } from '../clock';
 import { HttpError } from './errors';
 
-/** High, because one address can be a carrier's NAT or a CDN's edge. */
-const DEFAULT_RATE_LIMIT_PER_MINUTE = 60_000;
-/** A cache miss costs at least ten times the CPU time of a hit. */
-const CACHE_MISS_SHARE = 0.1;
-const MIN_CACHE_MISS_LIMIT = 100;
 const WINDOW_MS = 60_000;
-const BUCKET_HEX_DIGITS = 4;
+const COUNTER_INDEX_HEX_DIGITS = 4;
+/** A load balancer's probe can share its address with limited traffic. */
+const EXEMPT_URL = '/health';
 
-const createRateLimitError = (retryAfterMs: number): HttpError => {
-  const seconds = Math.ceil(retryAfterMs / 1000);
-  return new HttpError(429, `Rate limit exceeded, retry in ${seconds} s`, {
-    'retry-after': seconds,
-  });
+/** An IPv4 address, or the /64 prefix that an IPv6 subscriber is given. */
+const getClientNetwork = (address: string): string => {
+  if (!address.includes(':') || !ipaddr.isValid(address)) {
+    return address;
+  }
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 };
 
-/** Limits every route added afterwards. Returns the check for cache misses. */
-export const registerRateLimit = async (
-  api: FastifyInstance,
-  limitPerMinute = DEFAULT_RATE_LIMIT_PER_MINUTE,
-): Promise<(request: FastifyRequest) => Promise<void>> => {
+/**
+ * Counts requests per client in fixed one-minute windows. A counter's index is
+ * 16 bits of a salted hash, so memory is constant and no address is kept.
+ * @fastify/rate-limit would add about a quarter to the CPU time of a cache hit.
+ */
+export const createRateLimitHook = (
+  limitPerMinute: number,
+  clock: Clock,
+): onRequestHookHandler => {
   const salt = randomUUID();
-  const counterOptions = {
-    timeWindow: WINDOW_MS,
-    // Counters are keyed by 16 bits of a salted hash, so no address is kept.
-    keyGenerator: ({ ip = '' }: FastifyRequest) =>
-      hash('sha256', salt + normalizeIP(ip)).slice(0, BUCKET_HEX_DIGITS),
-    cache: 16 ** BUCKET_HEX_DIGITS,
-  };
-  await api.register(rateLimit, {
-    ...counterOptions,
-    max: limitPerMinute,
-    errorResponseBuilder: (_request, { ttl }) => createRateLimitError(ttl),
-    // A CDN would serve one client's counts to all the others.
-    addHeadersOnExceeding: {
-      'x-ratelimit-limit': false,
-      'x-ratelimit-remaining': false,
-      'x-ratelimit-reset': false,
-    },
-  });
+  const counters = new Uint32Array(16 ** COUNTER_INDEX_HEX_DIGITS);
+  let windowStart: number | undefined;
 
-  const countCacheMiss = api.createRateLimit({
-    ...counterOptions,
-    max: Math.max(limitPerMinute * CACHE_MISS_SHARE, MIN_CACHE_MISS_LIMIT),
-  });
-  return async request => {
-    if (request.routeOptions.config.rateLimit === false) {
+  return (request, _reply, done) => {
+    if (request.url === EXEMPT_URL) {
+      done();
       return;
     }
-    const result = await countCacheMiss(request);
-    if (!result.isAllowed && result.isExceeded) {
-      throw createRateLimitError(result.ttl);
+    const now = clock();
+    const elapsedMs = now % WINDOW_MS;
+    if (now - elapsedMs !== windowStart) {
+      windowStart = now - elapsedMs;
+      counters.fill(0);
     }
+    // `ip` is undefined once the socket is destroyed.
+    const digest = hash('sha256', salt + getClientNetwork(request.ip ?? ''));
+    const index = parseInt(digest.slice(0, COUNTER_INDEX_HEX_DIGITS), 16);
+    const requestCount = (counters[index] ?? 0) + 1;
+    counters[index] = requestCount;
+    if (requestCount <= limitPerMinute) {
+      done();
+      return;
+    }
+    const retryAfterSeconds = Math.ceil((WINDOW_MS - elapsedMs) / 1000);
+    done(
+      new HttpError(
+        429,
+        `Rate limit exceeded, retry in ${retryAfterSeconds} s`,
+        {
+          'retry-after': retryAfterSeconds,
+        },
+      ),
+    );
   };
 };

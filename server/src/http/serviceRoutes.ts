@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { sourceStatusSchema } from '../ingest/sourceStatus';
 import { API_NAME, DOCS_PATH } from './docs';
 import type { FeedStore } from './feedStore';
-import { createResponseCache, type SendResource } from './responseCache';
 
 const API_INDEX = {
   name: API_NAME,
@@ -42,11 +41,9 @@ const getHealth = (store: FeedStore): Health => {
 
 export const registerServiceRoutes = (
   api: FastifyInstance,
-  { store, sendResource }: { store: FeedStore; sendResource: SendResource },
+  store: FeedStore,
 ): void => {
-  const startupCache = createResponseCache();
-
-  api.get('/', { schema: { hide: true } }, async () => API_INDEX);
+  api.get('/', { schema: { hide: true } }, () => API_INDEX);
 
   api.get('/health', {
     schema: {
@@ -57,17 +54,11 @@ export const registerServiceRoutes = (
         503: healthSchema.describe('No feed has been loaded yet'),
       },
     },
-    // A load balancer's probe can share its address with limited traffic.
-    config: { rateLimit: false },
-    handler: (request, reply) => {
+    config: { cacheControl: 'no-store' },
+    handler: (_request, reply) => {
       const health = getHealth(store);
       reply.code(health.status === 'starting' ? 503 : 200);
-      sendResource(request, reply, {
-        cache: store.getState()?.responseCache ?? startupCache,
-        key: `health ${health.status}`,
-        buildBody: () => health,
-        cacheControl: 'no-store',
-      });
+      return health;
     },
   });
 };

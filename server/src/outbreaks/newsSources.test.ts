@@ -82,6 +82,7 @@ describe('RSS', () => {
       'Link',
     ],
     ['Aged &lt;5 &amp; &gt;65', 'Aged <5 & >65'],
+    ['👩‍⚕️ Nurses', '👩‍⚕️ Nurses'],
     ['a\u0000b\u202E', 'a b'],
   ])('the description %j becomes %j', async (description, expected) => {
     const [item] = await readNews(

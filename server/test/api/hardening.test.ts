@@ -33,15 +33,31 @@ describe('rate limit', () => {
     expect(response.headers['cache-control']).toBe('no-store');
   });
 
-  // Two other clients, because 1 in 65,536 pairs of addresses shares a counter.
-  test('a limited client does not affect the others', async () => {
-    const { api } = await startTestApi({ rateLimitPerMinute: 1 });
-    await api.inject({ url: '/', remoteAddress: CLIENT_ADDRESS });
-    const requests = OTHER_CLIENT_ADDRESSES.map(remoteAddress => ({
-      remoteAddress,
-    }));
-    expect(await listStatusCodes(api, requests)).toContain(200);
+  test('the count restarts in the next minute', async () => {
+    const { api, advanceDays } = await startTestApi({ rateLimitPerMinute: 1 });
+    expect(await listStatusCodes(api, [{}, {}])).toEqual([200, 429]);
+    advanceDays(1 / (24 * 60));
+    expect(await listStatusCodes(api, [{}])).toEqual([200]);
   });
+
+  test('the default admits 10,000 phones behind one address', async () => {
+    const { api } = await startTestApi();
+    const statusCodes = await listStatusCodes(api, Array(10_000).fill({}));
+    expect(new Set(statusCodes)).toEqual(new Set([200]));
+  });
+
+  // Two other clients, because 1 in 65,536 pairs of addresses shares a counter.
+  test.each(['', '::ffff:'])(
+    'a limited client does not affect others (prefix "%s")',
+    async prefix => {
+      const { api } = await startTestApi({ rateLimitPerMinute: 1 });
+      await api.inject({ url: '/', remoteAddress: prefix + CLIENT_ADDRESS });
+      const requests = OTHER_CLIENT_ADDRESSES.map(address => ({
+        remoteAddress: prefix + address,
+      }));
+      expect(await listStatusCodes(api, requests)).toContain(200);
+    },
+  );
 
   test('clients of a trusted proxy are counted separately', async () => {
     const { api } = await startTestApi({

@@ -22,6 +22,6 @@ const convertHtml = compile({
 /** One line of text, without tags, entities or control characters. */
 export const toPlainText = (html: string): string =>
   convertHtml(html.slice(0, MAX_HTML_LENGTH))
-    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Bidi_Control}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
