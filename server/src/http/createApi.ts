@@ -20,7 +20,7 @@ import { registerServiceRoutes } from './serviceRoutes';
 /** High, because one address can be a carrier's NAT or a CDN's edge. */
 const DEFAULT_RATE_LIMIT_PER_MINUTE = 60_000;
 /** A cache miss costs far more CPU time than a hit, so it has its own limit. */
-const CACHE_MISS_SHARE = 0.1;
+const CACHE_MISS_SHARE = 0.05;
 const MIN_CACHE_MISS_LIMIT = 100;
 const REQUEST_TIMEOUT_MS = 10_000;
 const SOCKET_IDLE_TIMEOUT_MS = 75_000;
