@@ -10,14 +10,14 @@ describe('widget', () => {
   it('shows the highest level when small and all three when medium', async () => {
     const phone = await createPhone({ flu: [10], rsv: [60], covid: [] });
     expect(phone.getWidgetEntry()).toMatchObject({
-      caption: 'As of 7 Jan',
+      caption: 'As of 7\u00a0Jan',
       highestRow: { pathogenName: 'RSV', levelName: 'High', barCount: 3 },
       rows: [
         { levelName: 'Low' },
         { levelName: 'High' },
         { levelName: 'No data', barCount: 0 },
       ],
-      smallAccessibilityLabel: 'Bavaria, RSV: High, Steady, As of 7 Jan',
+      smallAccessibilityLabel: 'Bavaria, RSV: High, Steady, As of 7\u00a0Jan',
     });
   });
 
@@ -36,7 +36,7 @@ describe('widget', () => {
     await phone.syncAfterDays(3);
     expect(phone.getWidgetEntry()).toMatchObject({
       state: 'stale',
-      caption: 'Not updated · 7 Jan',
+      caption: 'Not updated · 7\u00a0Jan',
     });
   });
 
@@ -44,7 +44,7 @@ describe('widget', () => {
     const phone = await createPhone({ flu: [60] });
     phone.advanceDays(8);
     expect(phone.getWidgetEntry()).toMatchObject({
-      caption: 'Out of date · 7 Jan',
+      caption: 'Out of date · 7\u00a0Jan',
       highestRow: { levelName: 'High', tone: 'noData' },
     });
   });

@@ -46,7 +46,10 @@ const startPreview = (session: DevSession) => {
     document.documentElement.lang = language;
   });
   const applyFontScale = () =>
-    document.body.style.setProperty('--font-scale', String(simulation.getState().fontScale));
+    document.body.style.setProperty(
+      '--font-scale',
+      String(simulation.getState().fontScale),
+    );
   applyFontScale();
   simulation.subscribe(applyFontScale);
 

@@ -44,14 +44,17 @@ body {
   font-family: sans-serif;
 }
 
-/* Simulates the system font size. The second rule mirrors maxFontSizeMultiplier. */
+/* Simulates the system font size. The later rules mirror maxFontSizeMultiplier. */
 body {
   text-size-adjust: calc(var(--font-scale, 1) * 100%);
 }
 [role='banner'],
-[role='tablist'],
+[role='dialog'] h1,
 [role='img'] {
   text-size-adjust: calc(min(var(--font-scale, 1), 1.3) * 100%);
+}
+[role='tablist'] {
+  text-size-adjust: calc(min(var(--font-scale, 1), 1.1) * 100%);
 }
 [aria-hidden='true'],
 #phone > :first-child,

@@ -36,7 +36,20 @@ const INITIAL_STATE: SimulationState = {
 
 export type Simulation = ReturnType<typeof createSimulation>;
 
+const getServerTimeKey = (session: DevSession) =>
+  `${session.storageKey}/dev.serverTime`;
+
+/** Restarting the dev server resets its clock, which leaves stored data dated in the future. */
+const clearStorageAfterClockReset = (session: DevSession) => {
+  if (session.now < Number(localStorage.getItem(getServerTimeKey(session)))) {
+    Object.keys(localStorage)
+      .filter(key => key.startsWith(`${session.storageKey}/`))
+      .forEach(key => localStorage.removeItem(key));
+  }
+};
+
 export const createSimulation = (session: DevSession) => {
+  clearStorageAfterClockReset(session);
   const storageKey = `${session.storageKey}/dev.simulation`;
   const changes = createEmitter();
   let state: SimulationState = {
@@ -57,6 +70,7 @@ export const createSimulation = (session: DevSession) => {
       Date.now() + serverClockOffset + state.clockSkewDays * DAY_MS,
     setServerTime: (serverTime: number) => {
       serverClockOffset = serverTime - Date.now();
+      localStorage.setItem(getServerTimeKey(session), String(serverTime));
     },
     openedLinks: createEmitter<string>(),
   };

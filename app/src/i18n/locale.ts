@@ -21,6 +21,8 @@ import { getLocalizedName } from '../domain/language';
 /** A calendar date is shown as written, epoch ms in the phone's time zone. */
 type DateValue = CalendarDate | number;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export type Locale = ReturnType<typeof createLocale>;
 
 /** The translator and formatters of one language. */
@@ -32,7 +34,8 @@ export const createLocale = (instance: i18n, language: Language) => {
     (typeof date === 'string' ? moment.utc(Date.parse(date)) : moment(date))
       .locale(momentLocale)
       .format(pattern);
-  const formatDay = (date: DateValue) => formatDate(date, t('format.dayMonth'));
+  const formatDay = (date: DateValue) =>
+    formatDate(date, t('format.dayMonth')).replaceAll(' ', NO_BREAK_SPACE);
 
   return {
     t,

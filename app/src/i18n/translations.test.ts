@@ -73,8 +73,8 @@ describe('locale', () => {
   });
 
   it.each([
-    ['en', '3 Jan'],
-    ['de', '3. Jan.'],
+    ['en', '3\u00a0Jan'],
+    ['de', '3.\u00a0Jan.'],
     ['ja', '1月3日'],
     ['zh-Hant', '1月3日'],
   ])('formats 2027-01-03 in %s as %s', (language, expected) => {

@@ -25,7 +25,9 @@ export const formatRecapParagraph = (
   for (const pathogen of pathogens) {
     const change = getChange(pathogen);
     const { trend, hasEarlySignal } = params[pathogen];
-    const sentenceKey = change === 'unchanged' ? trend ?? 'steady' : change;
+    // The early signal's own sentence already gives the direction.
+    const direction = trend && !hasEarlySignal ? trend : 'steady';
+    const sentenceKey = change === 'unchanged' ? direction : change;
     sentences.push(
       t(`recap.${pathogen}.${sentenceKey}`, {
         level: t(`level.${levelsEnd[pathogen] ?? 'noData'}`),

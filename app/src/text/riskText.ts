@@ -1,5 +1,5 @@
 import { findHighestRisk, type PersonalRisk } from '../domain/personalRisk';
-import type { Place } from '../domain/place';
+import { getSubject, type Place } from '../domain/place';
 import { isProfileEmpty } from '../domain/profile';
 import type { Locale } from '../i18n/locale';
 
@@ -22,9 +22,10 @@ export const formatHeadline = (
         : 'home.headline.partlyLow',
     );
   }
-  // A labelled place may be someone else, so it is not addressed as "you".
   const subject =
-    highest.score > highest.regionalScore && !place.label ? 'self' : 'neutral';
+    highest.score > highest.regionalScore && getSubject(place) === 'self'
+      ? 'self'
+      : 'neutral';
   return t(
     `home.headline.${subject}.${highest.level}.${highest.trend ?? 'steady'}`,
     {

@@ -5,7 +5,8 @@ import { SPACING } from './metrics';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1, maxWidth: '100%' },
+  noShrink: { flexShrink: 0 },
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centeredText: { textAlign: 'center' },
   stack: { gap: SPACING.sm },
   tightStack: { gap: SPACING.xs },

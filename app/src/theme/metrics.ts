@@ -13,5 +13,7 @@ export const CONTROL_HEIGHT = 52;
 
 export const CARD_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.06)';
 
-/** For text in areas that cannot grow: the header, the tab bar and the chart. */
+/** For text in areas that cannot grow: headers and the chart. */
 export const CAPPED_FONT_SCALE = 1.3;
+/** The most at which four German labels fit a 320-wide phone. */
+export const TAB_FONT_SCALE = 1.1;

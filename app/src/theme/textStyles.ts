@@ -6,7 +6,6 @@ const BOLD = 'Inter-Bold';
 
 export const textStyles = StyleSheet.create({
   score: { fontFamily: BOLD, fontSize: 36, lineHeight: 42 },
-  display: { fontFamily: BOLD, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: BOLD, fontSize: 24, lineHeight: 31 },
   headline: { fontFamily: BOLD, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: SEMIBOLD, fontSize: 18, lineHeight: 24 },

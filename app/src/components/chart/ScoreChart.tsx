@@ -9,7 +9,7 @@ import { layout } from '../../theme/layout';
 import { CAPPED_FONT_SCALE } from '../../theme/metrics';
 import type { ChartData } from '../../types/chart.types';
 import { AppText } from '../common/AppText';
-import { LevelBands } from './LevelBands';
+import { LevelBands, PLOT_HEIGHT, PLOT_INSET } from './LevelBands';
 import { buildLinePath, type ChartScales } from './linePath';
 
 interface ScoreChartProps {
@@ -18,8 +18,12 @@ interface ScoreChartProps {
   onSelect(index: number): void;
 }
 
-const INSET = 8;
-const CONTENT_INSET = { top: INSET, bottom: INSET, left: INSET, right: INSET };
+const CONTENT_INSET = {
+  top: PLOT_INSET,
+  bottom: PLOT_INSET,
+  left: PLOT_INSET,
+  right: PLOT_INSET,
+};
 
 /** LineChart passes `x` and `y` to its children. */
 const ChartOverlay = ({
@@ -87,7 +91,7 @@ export const ScoreChart = ({
 
   const handleTap = ({ nativeEvent }: GestureResponderEvent) => {
     const position =
-      (nativeEvent.locationX - INSET) / (width.current - 2 * INSET);
+      (nativeEvent.locationX - PLOT_INSET) / (width.current - 2 * PLOT_INSET);
     onSelect(Math.round(Math.min(1, Math.max(0, position)) * lastIndex));
   };
 
@@ -103,48 +107,49 @@ export const ScoreChart = ({
         latest: knownScores.at(-1),
       })}
     >
-      <View
-        style={styles.plot}
-        onLayout={event => {
-          width.current = event.nativeEvent.layout.width;
-        }}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={handleTap}
-      >
-        <LevelBands inset={INSET} />
-        <LineChart
-          style={layout.fill}
-          data={main.scores}
-          yMin={0}
-          yMax={MAX_SCORE}
-          contentInset={CONTENT_INSET}
-          svg={{
-            stroke: palette.primary,
-            strokeWidth: 3,
-            strokeLinecap: 'round',
-            strokeLinejoin: 'round',
+      <LevelBands>
+        <View
+          style={styles.plot}
+          onLayout={event => {
+            width.current = event.nativeEvent.layout.width;
           }}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={handleTap}
         >
-          <ChartOverlay chartData={chartData} selectedIndex={selectedIndex} />
-        </LineChart>
-      </View>
-      <View style={[layout.row, layout.spread]}>
-        {axisDates.map(date => (
-          <AppText
-            key={date}
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+          <LineChart
+            style={layout.fill}
+            data={main.scores}
+            yMin={0}
+            yMax={MAX_SCORE}
+            contentInset={CONTENT_INSET}
+            svg={{
+              stroke: palette.primary,
+              strokeWidth: 3,
+              strokeLinecap: 'round',
+              strokeLinejoin: 'round',
+            }}
           >
-            {formatDay(date)}
-          </AppText>
-        ))}
-      </View>
+            <ChartOverlay chartData={chartData} selectedIndex={selectedIndex} />
+          </LineChart>
+        </View>
+        <View style={[layout.tightRow, layout.spread]}>
+          {axisDates.map(date => (
+            <AppText
+              key={date}
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+            >
+              {formatDay(date)}
+            </AppText>
+          ))}
+        </View>
+      </LevelBands>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   // box-only makes a tap's locationX relative to the plot and not to a child.
-  plot: { height: 184, pointerEvents: 'box-only' },
+  plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
 });

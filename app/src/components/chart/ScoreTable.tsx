@@ -48,6 +48,6 @@ export const ScoreTable = ({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm, borderTopWidth: 1 },
-  date: { minWidth: 92 },
-  score: { minWidth: 96 },
+  date: { minWidth: 96 },
+  score: { minWidth: 56 },
 });

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     borderWidth: 2,

@@ -48,9 +48,9 @@ export const ChipGroup = <Value,>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
-    flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
   },
 });

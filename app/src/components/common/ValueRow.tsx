@@ -13,6 +13,8 @@ export const ValueRow = ({ label, value, isTotal = false }: ValueRowProps) => (
     <AppText variant={isTotal ? 'bodyStrong' : 'body'} style={layout.fill}>
       {label}
     </AppText>
-    <AppText variant="bodyStrong">{value}</AppText>
+    <AppText variant="bodyStrong" style={layout.noShrink}>
+      {value}
+    </AppText>
   </View>
 );

@@ -84,7 +84,9 @@ export const InputRow = (props: InputRowProps) => {
           )}
         </View>
         {score !== null && (
-          <AppText variant="bodyStrong">{formatNumber(score)}</AppText>
+          <AppText variant="bodyStrong" style={layout.noShrink}>
+            {formatNumber(score)}
+          </AppText>
         )}
       </View>
       <View style={[styles.track, { backgroundColor: palette.border }]}>

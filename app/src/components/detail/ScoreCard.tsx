@@ -4,7 +4,6 @@ import type { PersonalRisk } from '../../domain/personalRisk';
 import { getSubject, type Place } from '../../domain/place';
 import { useLocale } from '../../contexts/LocaleContext';
 import { layout } from '../../theme/layout';
-import { ScoreHistory } from '../chart/ScoreHistory';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -47,7 +46,6 @@ export const ScoreCard = ({
           </AppText>
         </View>
       )}
-      {risk.confirmed && <ScoreHistory risk={risk} place={place} />}
     </Card>
   );
 };

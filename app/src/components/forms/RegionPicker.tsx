@@ -92,11 +92,11 @@ export const RegionPicker = ({
             autoCorrect={false}
             returnKeyType="search"
           />
-          {value && (
-            <AppText variant="secondaryStrong">
-              {t('region.selected', { region: formatName(value.name) })}
-            </AppText>
-          )}
+          <AppText variant="secondaryStrong">
+            {value
+              ? t('region.selected', { region: formatName(value.name) })
+              : t('region.choose')}
+          </AppText>
           {country && (
             <TextButton
               icon="chevron-left"

@@ -1,8 +1,10 @@
 import { PATHOGENS, type Region } from '@tidemark/core';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RegionOption } from '../../domain/regionSearch';
 import { useLocale } from '../../contexts/LocaleContext';
 import type { Locale } from '../../i18n/locale';
+import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { OptionRow } from './OptionRow';
 
@@ -30,18 +32,22 @@ const formatCoverageSummary = (
       : 'region.coverage.noRecentData',
   );
 
-const formatCoverageDetail = (
-  { coverage }: Region,
-  { t, formatPair, joinList }: Locale,
-): string =>
-  PATHOGENS.map(pathogen => {
+const CoverageDetails = ({ coverage }: Pick<Region, 'coverage'>) => {
+  const { t, joinList } = useLocale();
+  return PATHOGENS.map(pathogen => {
     const { status, inputs } = coverage[pathogen];
-    const detail =
-      status === 'current'
-        ? joinList(inputs.map(kind => t(`input.${kind}`)))
-        : t(`region.coverage.${status}`);
-    return formatPair(t(`pathogen.${pathogen}`), detail);
-  }).join('\n');
+    return (
+      <View key={pathogen} style={styles.coverage}>
+        <AppText variant="secondaryStrong">{t(`pathogen.${pathogen}`)}</AppText>
+        <AppText variant="secondary" color="textMuted">
+          {status === 'current'
+            ? joinList(inputs.map(kind => t(`input.${kind}`)))
+            : t(`region.coverage.${status}`)}
+        </AppText>
+      </View>
+    );
+  });
+};
 
 export const RegionRow = memo(
   ({
@@ -71,12 +77,16 @@ export const RegionRow = memo(
           opensCountry ? onOpenCountry(region.id) : onSelect(region)
         }
       >
-        <AppText variant="secondary" color="textMuted">
-          {isSelected && !opensCountry
-            ? formatCoverageDetail(region, locale)
-            : formatCoverageSummary(region, locale)}
-        </AppText>
+        {isSelected && !opensCountry ? (
+          <CoverageDetails coverage={region.coverage} />
+        ) : (
+          <AppText variant="secondary" color="textMuted">
+            {formatCoverageSummary(region, locale)}
+          </AppText>
+        )}
       </OptionRow>
     );
   },
 );
+
+const styles = StyleSheet.create({ coverage: { marginTop: SPACING.xs } });

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { layout } from '../../theme/layout';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { CAPPED_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -51,7 +51,12 @@ export const ConfirmModal = ({
           <View style={[styles.disc, { backgroundColor: palette.dangerTint }]}>
             <Icon name="delete-outline" size={32} color="danger" />
           </View>
-          <AppText role="heading" variant="headline" isCentered>
+          <AppText
+            role="heading"
+            variant="headline"
+            isCentered
+            maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+          >
             {title}
           </AppText>
           <AppText color="textMuted" isCentered>

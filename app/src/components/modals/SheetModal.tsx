@@ -40,7 +40,11 @@ export const SheetModal = ({
         style={[
           styles.sheet,
           isFullHeight && layout.fill,
-          { marginTop: insets.top + SPACING.xl, backgroundColor: palette.page },
+          {
+            marginTop: insets.top + SPACING.xl,
+            backgroundColor: palette.page,
+            borderColor: palette.border,
+          },
         ]}
       >
         <View style={[layout.row, styles.titleRow]}>
@@ -68,6 +72,7 @@ export const SheetModal = ({
 const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },

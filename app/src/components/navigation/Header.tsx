@@ -34,6 +34,7 @@ export const Header = ({
   const navigation = useNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const hasButtons = hasBackButton || Boolean(trailing);
   const heading = (
     <AppText
       role="heading"
@@ -56,7 +57,7 @@ export const Header = ({
         },
       ]}
     >
-      <View style={styles.side}>
+      <View style={hasButtons && styles.side}>
         {hasBackButton ? (
           <IconButton
             icon="arrow-back"
@@ -81,7 +82,7 @@ export const Header = ({
           heading
         )}
       </View>
-      <View style={styles.side}>{trailing}</View>
+      <View style={hasButtons && styles.side}>{trailing}</View>
     </View>
   );
 };
@@ -94,6 +95,12 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
     borderBottomWidth: 1,
   },
-  side: { width: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
-  title: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  side: { width: MIN_TARGET_SIZE },
+  title: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
 });

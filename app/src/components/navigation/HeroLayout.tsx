@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../contexts/PaletteContext';
 import { layout } from '../../theme/layout';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { CAPPED_FONT_SCALE, RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Logo } from '../common/Logo';
 import { Footer } from './Footer';
@@ -33,12 +33,22 @@ export const HeroLayout = ({
   const heroView = (
     <View style={{ backgroundColor: palette.hero }}>
       {hero && (
-        <View style={styles.hero}>
+        <View role="banner" style={styles.hero}>
           <Logo size={72} />
-          <AppText role="heading" variant="title" color="onHero" isCentered>
+          <AppText
+            role="heading"
+            variant="title"
+            color="onHero"
+            isCentered
+            maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+          >
             {hero.title}
           </AppText>
-          <AppText color="onHeroMuted" isCentered>
+          <AppText
+            color="onHeroMuted"
+            isCentered
+            maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+          >
             {hero.subtitle}
           </AppText>
         </View>

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { CAPPED_FONT_SCALE, SPACING } from '../../theme/metrics';
+import { TAB_FONT_SCALE, SPACING } from '../../theme/metrics';
 import type { TabName } from '../../types/navigation.types';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -41,6 +41,8 @@ export const TabBar = ({ currentTab }: { currentTab: TabName }) => {
             key={name}
             role="tab"
             aria-selected={isCurrent}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(labelKey)}
             onPress={isCurrent ? undefined : () => openTab(name)}
             style={styles.tab}
           >
@@ -50,7 +52,7 @@ export const TabBar = ({ currentTab }: { currentTab: TabName }) => {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+              maxFontSizeMultiplier={TAB_FONT_SCALE}
             >
               {t(labelKey)}
             </AppText>

@@ -23,7 +23,7 @@ export const ScoreLine = ({
 }: ScoreLineProps) => {
   const { t } = useLocale();
   return (
-    <View style={[layout.wrapRow, layout.shrink]}>
+    <View style={[layout.wrapRow, styles.line]}>
       <View style={[layout.shrink, styles.score]}>
         <AppText variant="score">{score}</AppText>
         <AppText variant="secondary" color="textMuted">
@@ -41,6 +41,7 @@ export const ScoreLine = ({
 };
 
 const styles = StyleSheet.create({
+  line: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   score: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,3 +1,4 @@
+import { HistoryCard } from '../../components/chart/HistoryCard';
 import { IconButton } from '../../components/common/IconButton';
 import { LoadStatus } from '../../components/common/LoadStatus';
 import { InputsCard } from '../../components/detail/InputsCard';
@@ -48,6 +49,7 @@ export const PathogenDetailScreen = ({
           <>
             <ScoreCard risk={risk} place={place} />
             <EarlySignalNotice risks={[risk]} />
+            {risk.confirmed && <HistoryCard risk={risk} place={place} />}
             <InputsCard risk={risk} />
             {risk.current && (
               <ProfileEffectCard

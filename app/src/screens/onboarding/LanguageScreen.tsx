@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { RadioGroup } from '../../components/forms/RadioGroup';
 import { HeroLayout } from '../../components/navigation/HeroLayout';
@@ -11,6 +12,15 @@ export const LanguageScreen = ({
 }: OnboardingScreenProps<'Language'>) => {
   const { t } = useLocale();
   const languageChoice = useLanguageChoice();
+  // The device's language comes first, so that its tick is in view.
+  const [choices] = useState(() => [
+    ...languageChoice.choices.filter(
+      ({ value }) => value === languageChoice.value,
+    ),
+    ...languageChoice.choices.filter(
+      ({ value }) => value !== languageChoice.value,
+    ),
+  ]);
   return (
     <HeroLayout
       hero={{ title: 'Tidemark', subtitle: t('common.tagline') }}
@@ -22,7 +32,7 @@ export const LanguageScreen = ({
       }
     >
       <StepHeading step={1} title={t('onboarding.languageTitle')} />
-      <RadioGroup {...languageChoice} />
+      <RadioGroup {...languageChoice} choices={choices} />
     </HeroLayout>
   );
 };

@@ -13,6 +13,7 @@ import { useLocale } from '../../contexts/LocaleContext';
 import type { Locale } from '../../i18n/locale';
 import type { ChartData } from '../../types/chart.types';
 import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
 import { ChipGroup } from '../common/ChipGroup';
 import { LoadStatus } from '../common/LoadStatus';
 import { TextButton } from '../common/TextButton';
@@ -20,14 +21,14 @@ import { ScoreChart } from './ScoreChart';
 import { ScoreTable } from './ScoreTable';
 import { WeekReadout } from './WeekReadout';
 
-interface ScoreHistoryProps {
+interface HistoryCardProps {
   risk: PersonalRisk;
   place: Place;
 }
 
 const buildChartData = (
   weeks: HistoryWeek[],
-  { risk, place }: ScoreHistoryProps,
+  { risk, place }: HistoryCardProps,
   { t, formatName }: Locale,
 ): ChartData => {
   const weekEnds = weeks.map(week => week.weekEnd);
@@ -72,7 +73,7 @@ const InteractiveChart = ({ chartData }: { chartData: ChartData }) => {
   );
 };
 
-export const ScoreHistory = (props: ScoreHistoryProps) => {
+export const HistoryCard = (props: HistoryCardProps) => {
   const locale = useLocale();
   const { t } = locale;
   const [weekCount, setWeekCount] = useState(DEFAULT_SNAPSHOT_WEEKS);
@@ -84,7 +85,7 @@ export const ScoreHistory = (props: ScoreHistoryProps) => {
   const chartData = buildChartData(weeks, props, locale);
 
   return (
-    <>
+    <Card>
       <ChipGroup
         label={t('chart.range')}
         choices={[
@@ -110,13 +111,13 @@ export const ScoreHistory = (props: ScoreHistoryProps) => {
             </AppText>
           )}
           <TextButton
-            icon={isTable ? 'show-chart' : 'table-rows'}
+            icon={isTable ? 'show-chart' : 'format-list-bulleted'}
             label={t(isTable ? 'chart.showChart' : 'chart.showTable')}
             onPress={() => setIsTable(!isTable)}
           />
           {isTable && <ScoreTable chartData={chartData} />}
         </>
       )}
-    </>
+    </Card>
   );
 };
