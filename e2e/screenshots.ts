@@ -32,7 +32,7 @@ const resetScrolling = page =>
 
 for (const [variant, { fontScale, ...options }] of Object.entries(VARIANTS)) {
   test.describe(variant, () => {
-    test.use({ ...options, deviceScaleFactor: 2 });
+    test.use({ ...options, deviceScaleFactor: 2, hasOwnServer: true });
 
     test('photographs every screen', async ({ app, page, viewport }) => {
       let screenCount = 0;

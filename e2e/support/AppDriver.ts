@@ -76,13 +76,17 @@ export class AppDriver {
     }
   }
 
+  async acceptDisclaimer() {
+    await this.pressButton('common.next');
+    await this.getControl('checkbox', 'onboarding.understand').click();
+    await this.pressButton('common.next');
+  }
+
   async completeOnboarding({
     region = 'Bavaria',
     ...profile
   }: PlaceInput = {}) {
-    await this.pressButton('common.next');
-    await this.getControl('checkbox', 'onboarding.understand').click();
-    await this.pressButton('common.next');
+    await this.acceptDisclaimer();
     await this.chooseRegion(region);
     await this.pressButton('common.next');
     await this.fillProfile(profile);

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { startStack } from './stack';
 
 const visitOnboarding = async (app, inspect) => {
   await expect(app.getControl('button', 'common.next')).toBeVisible();
@@ -150,23 +149,12 @@ const visitLaterWeeks = async (app, inspect) => {
 
 /** Walks a fresh install through every screen and state, calling `inspect(name)` on each. */
 export const visitEveryScreen = async (app, { fontScale = 1 }, inspect) => {
-  // The walk moves the server's clock, so it needs a server of its own.
-  const stack = await startStack();
-  try {
-    await app.page.emulateMedia({ reducedMotion: 'reduce' });
-    await app.page.goto(stack.url);
-    await app.selectPanelOption('Font scale', fontScale);
-    for (const visit of [
-      visitOnboarding,
-      visitRiskScreens,
-      visitOutbreaks,
-      visitSettings,
-      visitPlaces,
-      visitLaterWeeks,
-    ]) {
-      await visit(app, inspect);
-    }
-  } finally {
-    await stack.stop();
-  }
+  await app.page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.selectPanelOption('Font scale', fontScale);
+  await visitOnboarding(app, inspect);
+  await visitRiskScreens(app, inspect);
+  await visitOutbreaks(app, inspect);
+  await visitSettings(app, inspect);
+  await visitPlaces(app, inspect);
+  await visitLaterWeeks(app, inspect);
 };
