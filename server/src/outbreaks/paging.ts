@@ -6,7 +6,7 @@ import {
   type OutbreakReport,
 } from '@tidemark/core';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 const SORT_KEY_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z [\w:.-]+$/;
 

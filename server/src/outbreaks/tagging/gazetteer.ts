@@ -67,8 +67,7 @@ export const AREA_TERMS: Record<WorldArea, string[]> = {
   oceania: ['Oceania', 'Pacific islands?'],
 };
 
-export const toLookupKey = (name: string): string =>
-  normalizeText(name).toLowerCase();
+const toLookupKey = (name: string): string => normalizeText(name).toLowerCase();
 
 const listNames = (regionIds: string[]): [string, string][] =>
   regionIds.flatMap(regionId => {
