@@ -1,3 +1,4 @@
+const babelRuntime = require('@babel/runtime/package.json');
 const { assertFeedUrl } = require('./scripts/assertFeedUrl');
 
 module.exports = api => {
@@ -6,11 +7,20 @@ module.exports = api => {
     assertFeedUrl(process.env.FEED_URL);
   }
   return {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [
+      // Without the version, Babel copies its newer helpers into every module.
+      [
+        'module:@react-native/babel-preset',
+        { enableBabelRuntime: babelRuntime.version },
+      ],
+    ],
     plugins: [
       // zod uses `export * as`, which the preset does not transform.
       '@babel/plugin-transform-export-namespace-from',
-      ['transform-inline-environment-variables', { include: ['FEED_URL'] }],
+      [
+        'transform-inline-environment-variables',
+        { include: ['FEED_URL', 'DEV_SERVER_URL'] },
+      ],
     ],
   };
 };
