@@ -2,6 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { getLaunchOptions } from '../../e2e/support/browser';
 
 const ANDROID_DIRECTORY = '../android/app/src/main/res/drawable';
 const IOS_ICON_DIRECTORY = '../ios/Tidemark/Images.xcassets/AppIcon.appiconset';
@@ -85,9 +86,7 @@ const renderIcons = async (): Promise<void> => {
     writeFileSync(file, formatVector(options));
   }
 
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage();
   for (const { file, size, outline } of IOS_IMAGES) {
     await page.setViewportSize({ width: size, height: size });

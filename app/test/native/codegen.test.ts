@@ -32,7 +32,10 @@ beforeAll(() => {
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 test('the Kotlin module overrides the generated methods', () => {
-  const javaSpec = concatenateFiles(`${outputDirectory}/android/app/build/generated`, /\/NativeWidgetStorageSpec\.java$/);
+  const javaSpec = concatenateFiles(
+    `${outputDirectory}/android/app/build/generated`,
+    /\/NativeWidgetStorageSpec\.java$/,
+  );
   const expectedMethods = findCaptures(javaSpec, /abstract void (.+);/g).map(
     method => method.replace(/(\w+) (\w+)/g, '$2: $1'),
   );
