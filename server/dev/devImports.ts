@@ -27,6 +27,7 @@ export const importNextDays = async (
 
 export const importWithProgress = async (
   context: ImportContext,
+  mode: DevMode,
 ): Promise<void> => {
   const sourceCount = context.sources.length + context.newsSources.length;
   let readCount = 0;
@@ -38,7 +39,9 @@ export const importWithProgress = async (
     },
   });
   for (const { sourceId, outcome, reason } of results) {
-    if (reason) {
+    if (outcome === 'failing' && mode.name === 'recorded') {
+      console.log(`${sourceId} has no recording`);
+    } else if (reason) {
       console.log(`${sourceId} is ${outcome}: ${reason}`);
     }
   }

@@ -29,7 +29,7 @@ const startDevServer = async (): Promise<void> => {
   const context = { ...mode.publishers, db, clock: mode.clock, logger };
 
   await importPastDays(context, mode);
-  await importWithProgress(context);
+  await importWithProgress(context, mode);
 
   const { rateLimitPerMinute, trustedProxies } = config;
   const api = await createApi({

@@ -30,7 +30,8 @@ const toImportResult = (
     sourceId,
     outcome: changedCount > 0 ? 'stored' : 'unchanged',
     changedCount,
-    droppedRows: result.kind === 'release' ? result.droppedRows : undefined,
+    droppedRows:
+      result.kind === 'release' ? result.release.droppedRows : undefined,
   };
 };
 

@@ -47,6 +47,7 @@ export interface ImportResult {
 /** A release that passed its checks and is not stored yet. */
 export interface PreparedRelease {
   summary: ReleaseSummary | null;
+  droppedRows: DroppedRows;
   /** Resolves to the number of rows changed. */
   store(transaction: Kysely<Database>, now: number): Promise<number>;
 }

@@ -47,7 +47,7 @@ export const getNextSourceState = (
         ...succeeded,
         last_change_at:
           changedCount > 0 ? new Date(now) : attempted.last_change_at,
-        dropped_row_count: result.droppedRows.count,
+        dropped_row_count: result.release.droppedRows.count,
         validators: result.validators,
         stored_release: result.release.summary,
       };

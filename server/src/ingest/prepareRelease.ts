@@ -6,8 +6,13 @@ import { InvalidReleaseError } from '../sources/errors';
 import type { ReadContext, Source } from '../sources/source.types';
 import { findCollapses, removeUnreportedZeros } from './collapse';
 import type { DroppedRows, PreparedRelease } from './import.types';
-import { findHoldReason } from './releaseChecks';
-import { filterObservations, groupIntoSeries } from './releaseSeries';
+import { findOutliers } from './outliers';
+import { findHoldReason, type CheckedRelease } from './releaseChecks';
+import {
+  filterObservations,
+  groupIntoSeries,
+  type ReleaseSeries,
+} from './releaseSeries';
 import { identifyRelease, summarizeRelease } from './releaseSummary';
 import { loadSeriesHistories } from './seriesHistories';
 import type { ReleaseIdentity, SourceStateRow } from './sourceState.types';
@@ -26,6 +31,41 @@ export interface ReleaseContext extends Omit<ReadContext, 'storedPeriodEnds'> {
   droppedRows: DroppedRows;
   acceptHeld: boolean;
 }
+
+/** Returns the series to store. Throws if the release must be held. */
+const checkRelease = (
+  release: Pick<
+    CheckedRelease,
+    'source' | 'series' | 'summary' | 'storedPointsByKey'
+  >,
+  { state, droppedRows, reportDroppedRow, acceptHeld }: ReleaseContext,
+): ReleaseSeries[] => {
+  const { series, summary, storedPointsByKey } = release;
+  const collapses = findCollapses(series, storedPointsByKey);
+  const outliers = findOutliers(series, storedPointsByKey);
+  const strayOutlier = outliers.length === 1 ? outliers[0] : undefined;
+  if (strayOutlier) {
+    reportDroppedRow(strayOutlier.reason);
+  }
+
+  const holdReason = findHoldReason({
+    ...release,
+    collapses,
+    outliers,
+    droppedRows,
+    storedSummary: state?.stored_release ?? null,
+    storedDroppedRowCount: state?.dropped_row_count ?? 0,
+  });
+  const isAccepted =
+    acceptHeld && summary.digest === state?.held_release?.digest;
+  if (holdReason && !isAccepted) {
+    throw new ImplausibleReleaseError(holdReason, summary);
+  }
+  return filterObservations(
+    removeUnreportedZeros(series, collapses),
+    row => row !== strayOutlier?.observation,
+  );
+};
 
 /** Reads and checks the source's current release. Writes nothing. */
 export const prepareRelease = async (
@@ -46,53 +86,44 @@ export const prepareRelease = async (
     reportDroppedRow,
   );
   const identity = identifyRelease(allWeeks, droppedRows.count, state, today);
-  const storedSummary = state?.stored_release ?? null;
-  if (identity.digest === storedSummary?.digest) {
-    return { summary: storedSummary, store: async () => 0 };
+  if (identity.digest === state?.stored_release?.digest) {
+    return {
+      summary: state.stored_release,
+      droppedRows: { ...droppedRows, count: state.dropped_row_count },
+      store: async () => 0,
+    };
   }
 
   // A week that was running when the release appeared stays partial in it.
-  const series = filterObservations(
+  const endedWeeks = filterObservations(
     allWeeks,
     row => row.periodEnd < identity.firstSeenOn,
   );
-  const summary = summarizeRelease(series, identity);
+  const summary = summarizeRelease(endedWeeks, identity);
   const histories = await loadSeriesHistories(db, [source]);
   const storedPointsByKey = new Map(
     histories.map(history => [getSeriesKey(history), history.points]),
   );
-  const collapses = findCollapses(series, storedPointsByKey);
-  const holdReason = findHoldReason({
-    source,
-    series,
-    summary,
-    collapses,
-    droppedRows,
-    storedSummary,
-    storedDroppedRowCount: state?.dropped_row_count ?? 0,
-    storedPointsByKey,
-  });
-  const isAccepted =
-    context.acceptHeld && identity.digest === state?.held_release?.digest;
-  if (holdReason && !isAccepted) {
-    throw new ImplausibleReleaseError(holdReason, identity);
-  }
+  const series = checkRelease(
+    { source, series: endedWeeks, summary, storedPointsByKey },
+    context,
+  );
 
-  const lastSuccessAt = storedSummary && state?.last_success_at;
+  const lastSuccessAt = state?.stored_release && state.last_success_at;
+  const publicationWindow = {
+    lagDays: source.lagDays,
+    lastSuccessOn: lastSuccessAt ? toUtcDate(lastSuccessAt.getTime()) : null,
+    firstSeenOn: identity.firstSeenOn,
+  };
   return {
     summary,
+    droppedRows,
     store: (transaction, now) =>
       storeObservations(transaction, {
         source,
-        series: removeUnreportedZeros(series, collapses),
+        series,
         storedPointsByKey,
-        publicationWindow: {
-          lagDays: source.lagDays,
-          lastSuccessOn: lastSuccessAt
-            ? toUtcDate(lastSuccessAt.getTime())
-            : null,
-          firstSeenOn: identity.firstSeenOn,
-        },
+        publicationWindow,
         now,
       }),
   };

@@ -3,6 +3,7 @@ import type { NewsSource } from '../outbreaks/news.types';
 import { storeReports } from '../outbreaks/storeReports';
 import type { ValidatorsByUrl } from '../sources/download/download.types';
 import { DownloadError } from '../sources/download/downloadError';
+import { guardBody } from '../sources/download/guardBody';
 import {
   InvalidReleaseError,
   NotFoundError,
@@ -27,22 +28,28 @@ export type ReadResult =
       kind: 'release';
       release: PreparedRelease;
       validators: ValidatorsByUrl;
-      droppedRows: DroppedRows;
     }
   | { kind: 'notModified' }
   | { kind: 'held'; reason: string; release?: ReleaseIdentity }
   | { kind: 'failing'; reason: string; retryAt?: number };
 
 export const READ_TIMEOUT_MS = 10 * 60_000;
+/** A news feed is parsed in memory whole. */
+const MAX_NEWS_BODY_BYTES = 8 * 1024 * 1024;
 const MAX_REASON_LENGTH = 500;
 
 const prepareNews = async (
   source: NewsSource,
-  { download, reportDroppedRow }: ReleaseContext,
+  { download, droppedRows, reportDroppedRow }: ReleaseContext,
 ): Promise<PreparedRelease> => {
-  const items = await source.read({ download, reportDroppedRow });
+  const items = await source.read({
+    download: async (url, options) =>
+      guardBody(await download(url, options), url, MAX_NEWS_BODY_BYTES),
+    reportDroppedRow,
+  });
   return {
     summary: null,
+    droppedRows,
     store: async (transaction, now) =>
       (await storeReports(transaction, { source, items, now })).changedCount,
   };
@@ -106,7 +113,6 @@ export const readSource = async (
       kind: 'release',
       release,
       validators: receivedValidators,
-      droppedRows,
     };
   } catch (error) {
     if (controller.signal.aborted) {

@@ -3,6 +3,7 @@ import { getSeriesKey } from '../sources/defineSource';
 import type { Source } from '../sources/source.types';
 import type { Collapse } from './collapse';
 import type { DroppedRows } from './import.types';
+import type { Outlier } from './outliers';
 import type { ReleaseSeries } from './releaseSeries';
 import type { ReleaseSummary } from './sourceState.types';
 
@@ -12,6 +13,7 @@ export interface CheckedRelease {
   summary: ReleaseSummary;
   droppedRows: DroppedRows;
   collapses: Collapse[];
+  outliers: Outlier[];
   storedSummary: ReleaseSummary | null;
   storedDroppedRowCount: number;
   storedPointsByKey: Map<string, HistoryPoint[]>;
@@ -21,8 +23,6 @@ type ReleaseCheck = (release: CheckedRelease) => string | undefined;
 
 const MAX_DROPPED_SHARE = 0.01;
 const MIN_RETAINED_SHARE = 0.8;
-const MAX_PEAK_FACTOR = 20;
-const MIN_WEEKS_FOR_PEAK = 52;
 const MAX_ERASED_WEEKS = 8;
 
 /** Rows that the stored release also dropped are known and do not count. */
@@ -68,21 +68,8 @@ const checkCollapse: ReleaseCheck = ({ collapses }) => {
   }
 };
 
-/** A changed unit or a misplaced decimal point would send a false alert. */
-const checkPeaks: ReleaseCheck = ({ series, storedPointsByKey }) => {
-  for (const { observations, ...identity } of series) {
-    const key = getSeriesKey(identity);
-    const stored = storedPointsByKey.get(key) ?? [];
-    const positiveValues = stored.map(({ value }) => value).filter(Boolean);
-    const peak = Math.max(...positiveValues);
-    const outlier = observations.find(
-      ({ value }) => value > peak * MAX_PEAK_FACTOR,
-    );
-    if (outlier && positiveValues.length >= MIN_WEEKS_FOR_PEAK) {
-      return `${key} ${outlier.periodEnd}: value ${outlier.value} is over ${MAX_PEAK_FACTOR} times the stored peak ${peak}`;
-    }
-  }
-};
+const checkOutliers: ReleaseCheck = ({ outliers }) =>
+  outliers.length > 1 ? outliers[0]?.reason : undefined;
 
 /** Catches a truncated file from a publisher that omits its zero rows. */
 const checkErasedHistory: ReleaseCheck = ({ series, storedPointsByKey }) => {
@@ -105,5 +92,5 @@ export const findHoldReason: ReleaseCheck = release =>
   checkDroppedRows(release) ??
   checkCompleteness(release) ??
   checkCollapse(release) ??
-  checkPeaks(release) ??
+  checkOutliers(release) ??
   checkErasedHistory(release);

@@ -92,6 +92,7 @@ describe('a stray row', () => {
   test.each([
     ['text for a number', replaceValue(goodCsv, 'DE', 1, 'many')],
     ['an impossible value', replaceValue(goodCsv, 'DE', 1, 250_000)],
+    ['a misplaced decimal point', replaceValue(goodCsv, 'DE', 1, 6_100)],
     ['a date in the future', goodCsv.replace('DE,2026-02-01', 'DE,2062-02-05')],
     [
       'a date that does not exist',
@@ -183,6 +184,14 @@ describe('a hold', () => {
     await fixture.importAt(getReleaseTime(1), { acceptHeld: true });
     fixture.publishCsv(buildCsv(0, 0));
     expect((await fixture.importAt(getReleaseTime(2))).outcome).toBe('stored');
+  });
+
+  test('once accepted, stores values in a new unit', async () => {
+    const fixture = await createImportedFixture();
+    fixture.publishCsv(buildCsv(6_100));
+    await fixture.importAt(getReleaseTime(1));
+    await fixture.importAt(getReleaseTime(1), { acceptHeld: true });
+    expect((await fixture.readPoints()).at(-1).value).toBe(6_100);
   });
 
   test('is not accepted for a release that has changed since', async () => {

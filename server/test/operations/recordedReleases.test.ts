@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { createRecordedDownload } from '../../dev/recordedDownload';
 import { findCollapses } from '../../src/ingest/collapse';
 import { importSources } from '../../src/ingest/importSources';
+import { findOutliers } from '../../src/ingest/outliers';
 import { findHoldReason } from '../../src/ingest/releaseChecks';
 import {
   filterObservations,
@@ -54,6 +55,7 @@ const replayWeeklyReleases = (source, allSeries) => {
       series,
       summary,
       collapses: findCollapses(series, stored.storedPointsByKey),
+      outliers: findOutliers(series, stored.storedPointsByKey),
       droppedRows: { count: 0 },
       storedDroppedRowCount: 0,
     });

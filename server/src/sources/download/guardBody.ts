@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { InvalidReleaseError } from '../errors';
-import { toDownloadError } from './downloadError';
+import { DownloadError, toDownloadError } from './downloadError';
 import { removeQuery } from './recordingIndex';
 
 const HTML_PATTERN = /^\s*<(!doctype\s+html|html|head|body)\b/i;
@@ -25,9 +25,12 @@ async function* checkChunks(body: Readable, url: string, maxBytes: number) {
       yield chunk;
     }
   } catch (error) {
-    throw error instanceof InvalidReleaseError
+    throw error instanceof InvalidReleaseError || error instanceof DownloadError
       ? error
       : toDownloadError(error, url);
+  } finally {
+    // got keeps its abort listener until the stream is destroyed.
+    body.destroy();
   }
   if (byteCount === 0) {
     throw createError('is empty');
