@@ -49,6 +49,18 @@ export const listRiseAlerts = (replays: readonly Replay[]): Outcome[] =>
       })),
   );
 
+/** One outcome per release above Low: whether its rise was not yet confirmed. */
+export const listActiveReleases = (replays: readonly Replay[]): Outcome[] =>
+  replays
+    .flatMap(replay => replay.releases)
+    .filter(({ newest }) => getLevel(newest.blend.baseScore) !== 'low')
+    .map(({ day, newest: { blend, confirmation } }) => ({
+      date: day,
+      isCounted:
+        compareLevels(getLevel(blend.baseScore), confirmation.confirmedLevel) >
+        0,
+    }));
+
 /** Every calendar week of each replay, those without data included. */
 export const countWeeklyAlerts = (replays: readonly Replay[]): AlertCount[] =>
   replays.flatMap(({ releases }) => {

@@ -1,6 +1,7 @@
 import {
   computeAlertsPerYear,
   countWeeklyAlerts,
+  listActiveReleases,
   listOnsets,
   listRiseAlerts,
   listSignals,
@@ -127,6 +128,11 @@ export const measureReplays = (
     listRiseAlerts(withPauses),
     computePercent,
     { max: 1 },
+  ),
+  createMeasure(
+    'Releases above Low with a rise held back (%)',
+    listActiveReleases(withPauses),
+    computePercent,
   ),
   createMeasure(
     'Alerts per region, pathogen and year',

@@ -125,8 +125,8 @@ describe('contradiction', () => {
     ['one of only two', { official: [2], wastewater: [60] }, 24],
     [
       'zero in a quiet week',
-      { official: [0], wastewater: [10], underreport: [10] },
-      5,
+      { official: [0], wastewater: [8], underreport: [8] },
+      4,
     ],
     [
       'far above both others',
@@ -143,6 +143,21 @@ describe('contradiction', () => {
       2,
     );
   });
+
+  it.each([
+    [20, 0],
+    [30, null],
+  ])(
+    'with both others at %d, gives wastewater at 0 the score %s',
+    (score, expected) => {
+      const scores = {
+        official: [score],
+        wastewater: [0],
+        underreport: [score],
+      };
+      expect(blendLastWeek(scores).scores.wastewater).toBe(expected);
+    },
+  );
 
   it('has no score rather than a false Low while the others pause', () => {
     expect(

@@ -16,6 +16,8 @@ import { findLatest, getWeekDate } from './weekIndex';
 const MAX_CARRIED_WEEKS = 2;
 /** An input that has been absent for longer has stopped rather than paused. */
 const MAX_IMPUTED_WEEKS = 8;
+/** At 1 twice as many rises are false; at 0 far more true ones are held back. */
+const IMPUTED_SHARE_OF_CHANGE = 0.5;
 
 /**
  * Each input's figure of the week, or else an earlier one that was still fresh
@@ -44,7 +46,7 @@ const findFiguresInUse = (
   });
 };
 
-/** The expired figure's score, moved as far as the other inputs have since. */
+/** The expired figure's score, moved in step with the other inputs since. */
 const imputeScore = (
   expired: ScoredFigure,
   inputs: InputSeries,
@@ -57,7 +59,8 @@ const imputeScore = (
           ?.score ?? null,
   );
   const change = baseScore - (computeBaseScore(earlierScores) ?? baseScore);
-  return Math.min(MAX_SCORE, Math.max(0, expired.score + change));
+  const score = expired.score + IMPUTED_SHARE_OF_CHANGE * change;
+  return Math.min(MAX_SCORE, Math.max(0, score));
 };
 
 /** Null when the week has no usable input. */

@@ -6,7 +6,7 @@ import {
   type Syndrome,
 } from '@tidemark/core';
 import type { SeriesRole, Source } from '../sources/source.types';
-import type { InputCandidates, ScoredSeries, Series } from './figure.types';
+import type { InputCandidates, Series } from './figure.types';
 import { buildFigures, estimateUnreported } from './figures';
 import type { SeriesHistory } from './history.types';
 import { scoreFigures } from './scale';
@@ -51,16 +51,6 @@ export const groupSeriesByRegion = (
   return seriesByRegion;
 };
 
-/** A country's series is a candidate in each subregion, and is scored once. */
-const scoredSeriesCache = new WeakMap<Series, ScoredSeries>();
-
-const scoreSeries = (series: Series): ScoredSeries => {
-  const scored =
-    scoredSeriesCache.get(series) ?? scoreFigures(buildFigures(series));
-  scoredSeriesCache.set(series, scored);
-  return scored;
-};
-
 const filterSeries = (
   series: readonly Series[],
   pathogen: Pathogen,
@@ -88,16 +78,36 @@ const scoreOwnCandidates = (
   const estimates = filterSeries(ownSeries, pathogen, 'symptomRate')
     .sort((first, second) => getSyndromeRank(first) - getSyndromeRank(second))
     .flatMap(rates =>
-      positivities.map(positivity =>
-        scoreFigures(estimateUnreported(rates, positivity)),
-      ),
+      positivities.map(positivity => estimateUnreported(rates, positivity)),
     );
   return buildRecord(INPUT_KINDS, kind =>
     [
-      ...filterSeries(ownSeries, pathogen, kind).map(scoreSeries),
+      ...filterSeries(ownSeries, pathogen, kind).map(buildFigures),
       ...(kind === 'underreport' ? estimates : []),
-    ].filter(scored => scored.size > 0),
+    ]
+      .map(scoreFigures)
+      .filter(scored => scored.size > 0),
   );
+};
+
+type RegionCandidates = Record<Pathogen, InputCandidates>;
+
+const countryCandidatesCache = new WeakMap<
+  readonly Series[],
+  RegionCandidates
+>();
+
+/** Scores a country once for all its subregions. */
+const scoreCountryCandidates = (
+  series: readonly Series[],
+): RegionCandidates => {
+  const candidates =
+    countryCandidatesCache.get(series) ??
+    buildRecord(PATHOGENS, pathogen =>
+      scoreOwnCandidates(series, [], pathogen),
+    );
+  countryCandidatesCache.set(series, candidates);
+  return candidates;
 };
 
 /**
@@ -107,7 +117,7 @@ const scoreOwnCandidates = (
 export const scoreCandidates = (
   ownSeries: readonly Series[],
   countrySeries: readonly Series[],
-): Record<Pathogen, InputCandidates> | null => {
+): RegionCandidates | null => {
   const own = buildRecord(PATHOGENS, pathogen =>
     scoreOwnCandidates(ownSeries, countrySeries, pathogen),
   );
@@ -117,11 +127,11 @@ export const scoreCandidates = (
   if (!hasOwnScore) {
     return null;
   }
-  return buildRecord(PATHOGENS, pathogen => {
-    const inherited = scoreOwnCandidates(countrySeries, [], pathogen);
-    return buildRecord(INPUT_KINDS, kind => [
+  const inherited = scoreCountryCandidates(countrySeries);
+  return buildRecord(PATHOGENS, pathogen =>
+    buildRecord(INPUT_KINDS, kind => [
       ...own[pathogen][kind],
-      ...inherited[kind],
-    ]);
-  });
+      ...inherited[pathogen][kind],
+    ]),
+  );
 };
