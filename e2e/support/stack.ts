@@ -1,21 +1,25 @@
 import { spawn } from 'node:child_process';
+import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
-import { build, preview } from 'vite';
+import { build, preview, type PreviewServer } from 'vite';
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, '../..');
-const configFile = resolve(ROOT_DIRECTORY, 'app/vite.config.mts');
+export const VITE_CONFIG_FILE = resolve(ROOT_DIRECTORY, 'app/vite.config.mts');
 
-export const buildPreview = () => build({ configFile });
+export const buildPreview = () => build({ configFile: VITE_CONFIG_FILE });
 
-const startDevServer = (environment: Record<string, string>) =>
+export const getPreviewUrl = (server: PreviewServer) =>
+  `http://127.0.0.1:${(server.httpServer.address() as AddressInfo).port}/`;
+
+const startDevServer = () =>
   new Promise<{ apiUrl: string; stop(): void }>((resolveServer, reject) => {
     const child = spawn(
       process.execPath,
       ['--import', 'tsx', 'server/dev/main.ts'],
       {
         cwd: ROOT_DIRECTORY,
-        env: { ...process.env, SOURCES: 'sample', PORT: '0', ...environment },
+        env: { ...process.env, SOURCES: 'sample', PORT: '0' },
         stdio: ['ignore', 'pipe', 'inherit'],
       },
     );
@@ -31,14 +35,14 @@ const startDevServer = (environment: Record<string, string>) =>
   });
 
 /** Starts the real server on its own schema, and the built preview in front of it. */
-export const startStack = async (environment: Record<string, string> = {}) => {
-  const { apiUrl, stop } = await startDevServer(environment);
+export const startStack = async () => {
+  const { apiUrl, stop } = await startDevServer();
   const previewServer = await preview({
-    configFile,
+    configFile: VITE_CONFIG_FILE,
     preview: { port: 0, proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
   });
   return {
-    url: previewServer.resolvedUrls!.local[0]!,
+    url: getPreviewUrl(previewServer),
     stop: async () => {
       await previewServer.close();
       stop();

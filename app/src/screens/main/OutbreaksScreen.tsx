@@ -60,6 +60,7 @@ export const OutbreaksScreen = ({
   return (
     <ScreenLayout tab="Outbreaks" title={t('outbreaks.title')}>
       <FlatList
+        testID="reports"
         data={reports}
         renderItem={renderReport}
         contentContainerStyle={layout.page}
