@@ -22,5 +22,7 @@ module.exports = api => {
         { include: ['FEED_URL', 'DEV_SERVER_URL'] },
       ],
     ],
+    // Metro implements import() itself; Jest does not.
+    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   };
 };

@@ -6,9 +6,11 @@ import {
   type Metrics,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Deferred } from './components/common/Deferred';
 import { EmptyState } from './components/common/EmptyState';
 import { ToastHost } from './components/common/ToastHost';
 import { ScrollPage } from './components/navigation/ScrollPage';
+import { ForegroundSync } from './components/system/ForegroundSync';
 import { LocaleProvider, useLocale } from './contexts/LocaleContext';
 import { PaletteContext } from './contexts/PaletteContext';
 import { RuntimeContext } from './contexts/RuntimeContext';
@@ -36,7 +38,15 @@ const ThemedRoot = () => {
   return (
     <PaletteContext value={palette}>
       <View style={[layout.fill, { backgroundColor: palette.page }]}>
-        {status === 'ready' && <RootNavigator />}
+        {status === 'ready' && (
+          <>
+            <RootNavigator />
+            <Deferred>
+              <ForegroundSync />
+              <ToastHost />
+            </Deferred>
+          </>
+        )}
         {status === 'failed' && (
           <ScrollPage>
             <EmptyState
@@ -47,7 +57,6 @@ const ThemedRoot = () => {
             />
           </ScrollPage>
         )}
-        <ToastHost />
       </View>
     </PaletteContext>
   );

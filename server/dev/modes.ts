@@ -1,4 +1,5 @@
-import { calendarDateSchema, toUtcDate } from '@tidemark/core';
+import { toUtcDate } from '@tidemark/core';
+import { calendarDateSchema } from '@tidemark/core/schemas';
 import { z } from 'zod';
 import { parseSettings, type Config, type Environment } from '../src/config';
 import type { Publishers } from '../src/ingest/import.types';

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Tidemark preview</title>
     <link rel="icon" href="data:," />
+    <link rel="preload" href="/dev/session" as="fetch" crossorigin />
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>

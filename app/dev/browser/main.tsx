@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { createHttpFeed } from '../../platform/httpFeed';
 import { createTopicPush } from '../../platform/topicPush';
 import { App } from '../../src/App';
+import { Deferred } from '../../src/components/common/Deferred';
 import { createRuntime } from '../../src/runtime/createRuntime';
 import { selectServices } from '../../src/runtime/selectServices';
 import { DataModeBanner } from '../DataModeBanner';
@@ -60,12 +61,14 @@ const startPreview = (session: DevSession) => {
     </>,
   );
   createRoot(document.getElementById('panel')!).render(
-    <DevPanel
-      mode={session.mode}
-      simulation={simulation}
-      pretendStore={pretendStore}
-      onSync={runtime.sync}
-    />,
+    <Deferred>
+      <DevPanel
+        mode={session.mode}
+        simulation={simulation}
+        pretendStore={pretendStore}
+        onSync={runtime.sync}
+      />
+    </Deferred>,
   );
 };
 

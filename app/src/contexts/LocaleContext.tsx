@@ -1,6 +1,11 @@
 import type { Language } from '@tidemark/core';
 import type { i18n as I18n } from 'i18next';
-import { createContext, useMemo, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useDeferredValue,
+  useMemo,
+  type PropsWithChildren,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { createLocale, type Locale } from '../i18n/locale';
 import { useRequiredContext } from './useRequiredContext';
@@ -14,7 +19,9 @@ export const LocaleProvider = ({
   const language = useTranslation(undefined, { i18n }).i18n
     .language as Language;
   const locale = useMemo(() => createLocale(i18n, language), [i18n, language]);
-  return <LocaleContext value={locale}>{children}</LocaleContext>;
+  return (
+    <LocaleContext value={useDeferredValue(locale)}>{children}</LocaleContext>
+  );
 };
 
 export const useLocale = () =>

@@ -1,14 +1,17 @@
-import type { SourceInfo } from '@tidemark/core';
+import type { RiskSnapshot, SourceInfo } from '@tidemark/core';
 import type { PersonalRisk } from './personalRisk';
 
-/** The sources behind the newest snapshot of each risk. */
+/** Only each pathogen's newest snapshot names its sources. */
+export const listSourceIds = (snapshots: RiskSnapshot[]): string[] =>
+  snapshots
+    .flatMap(snapshot => Object.values(snapshot.inputs ?? {}))
+    .flatMap(input => [input, ...(input.factors ?? [])])
+    .map(figure => figure.sourceId);
+
 export const listSourcesOf = (
   risks: PersonalRisk[],
   sources: SourceInfo[],
 ): SourceInfo[] => {
-  const sourceIds = risks
-    .flatMap(risk => Object.values(risk.snapshots.at(-1)?.inputs ?? {}))
-    .flatMap(input => [input, ...(input.factors ?? [])])
-    .map(figure => figure.sourceId);
+  const sourceIds = listSourceIds(risks.flatMap(risk => risk.snapshots));
   return sources.filter(source => sourceIds.includes(source.id));
 };

@@ -9,10 +9,10 @@ import { useRootSelector } from '../store/hooks';
 import { selectNow, selectUtcToday } from '../store/selectors';
 
 /** Reads the cache only. Sync does the fetching, so no screen waits for it. */
-export const usePlaceRisks = ({ region, profile }: Place) => {
+export const usePlaceRisks = (place: Place) => {
   const { queries } = useRuntime();
   const { data, isError } = useQuery({
-    ...queries.snapshots(region.id),
+    ...queries.snapshots(place.region.id),
     enabled: false,
   });
   const snapshots = data?.value;
@@ -22,15 +22,20 @@ export const usePlaceRisks = ({ region, profile }: Place) => {
     state =>
       updateTime !== null && selectNow(state) >= getStaleTime(updateTime),
   );
-  const risks = useMemo(
-    () => snapshots && assessRisks(snapshots, profile, today),
-    [snapshots, profile, today],
-  );
+  const overview = useMemo(() => {
+    const risks = snapshots && assessRisks(snapshots, place.profile, today);
+    return (
+      risks && {
+        place,
+        risks,
+        recommendations: listRecommendations(place.profile, risks, today),
+      }
+    );
+  }, [snapshots, place, today]);
 
   return {
     /** Undefined until the region has been loaded once. */
-    risks,
-    recommendations: listRecommendations(profile, risks ?? [], today),
+    overview,
     isError,
     freshness: {
       offlineSavedAt: isError && data ? data.fetchedAt : null,

@@ -7,10 +7,10 @@ import {
 
 export const usePreferences = () => {
   const dispatch = useDispatch();
-  const { theme, recapDay } = useRootSelector(state => state.settings);
+
   return {
-    theme,
-    recapDay,
+    theme: useRootSelector(state => state.settings.theme),
+    recapDay: useRootSelector(state => state.settings.recapDay),
     updatePreferences: (changes: Partial<Preferences>) =>
       dispatch(updatePreferences(changes)),
   };

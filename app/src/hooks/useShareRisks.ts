@@ -2,13 +2,14 @@ import { useRuntime } from '../contexts/RuntimeContext';
 import type { PersonalRisk } from '../domain/personalRisk';
 import type { PlaceRegion } from '../domain/place';
 import { formatShareText } from '../text/shareText';
-import { useSources } from './useFeedQueries';
 
 export const useShareRisks = () => {
-  const { device, getLocale } = useRuntime();
-  const { data: sources = [] } = useSources();
-  return (region: PlaceRegion, risks: PersonalRisk[]) =>
-    device
+  const { device, getLocale, queries, queryClient } = useRuntime();
+  return (region: PlaceRegion, risks: PersonalRisk[]) => {
+    const sources =
+      queryClient.getQueryData(queries.sources.queryKey)?.value ?? [];
+    return device
       .shareText(formatShareText(region, risks, sources, getLocale()))
       .catch(error => device.logError('shareText', error));
+  };
 };

@@ -7,7 +7,6 @@ import { useEntitlement } from '../hooks/usePurchases';
 import { AlertHistoryScreen } from '../screens/main/AlertHistoryScreen';
 import { HomeScreen } from '../screens/main/HomeScreen';
 import { OutbreaksScreen } from '../screens/main/OutbreaksScreen';
-import { PathogenDetailScreen } from '../screens/main/PathogenDetailScreen';
 import { PaywallScreen } from '../screens/main/PaywallScreen';
 import { RecapScreen } from '../screens/main/RecapScreen';
 import { RecommendationsScreen } from '../screens/main/RecommendationsScreen';
@@ -15,15 +14,22 @@ import { ReportScreen } from '../screens/main/ReportScreen';
 import { SourcePageScreen } from '../screens/main/SourcePageScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { ArticleScreen } from '../screens/settings/ArticleScreen';
-import { EditPlaceScreen } from '../screens/settings/EditPlaceScreen';
-import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
-import { EditRegionScreen } from '../screens/settings/EditRegionScreen';
 import { PlacesScreen } from '../screens/settings/PlacesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/settings/SourcesScreen';
 import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
 import type { MainRoutes } from '../types/navigation.types';
+import { createLazyScreen } from './createLazyScreen';
 import { useStackOptions } from './useStackOptions';
+
+const PathogenDetailScreen = createLazyScreen(
+  screens => screens.PathogenDetailScreen,
+);
+const EditPlaceScreen = createLazyScreen(screens => screens.EditPlaceScreen);
+const EditProfileScreen = createLazyScreen(
+  screens => screens.EditProfileScreen,
+);
+const EditRegionScreen = createLazyScreen(screens => screens.EditRegionScreen);
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 

@@ -3,22 +3,31 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { usePalette } from '../contexts/PaletteContext';
 import { useDeepLinks } from '../hooks/useDeepLinks';
-import { useForegroundSync } from '../hooks/useForegroundSync';
 import { useIsOnboarded } from '../hooks/useOnboarding';
 import type { MainRoutes } from '../types/navigation.types';
+import { createLazyScreen, loadLazyScreens } from './createLazyScreen';
 import { MainNavigator } from './MainNavigator';
-import { OnboardingNavigator } from './OnboardingNavigator';
+
+/** After Home has been drawn, and before a likely first tap. */
+const PRELOAD_DELAY_MS = 300;
+
+const OnboardingNavigator = createLazyScreen(
+  screens => screens.OnboardingNavigator,
+);
 
 export const RootNavigator = () => {
   const palette = usePalette();
   const isOnboarded = useIsOnboarded();
   const navigation = useNavigationContainerRef<MainRoutes>();
   const [isReady, setIsReady] = useState(false);
-  useForegroundSync();
   useDeepLinks(navigation, isReady);
+  useEffect(() => {
+    const timer = setTimeout(loadLazyScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const theme = useMemo(
     () => ({

@@ -1,6 +1,7 @@
 import { deliverAlerts, deliverStopNotice } from '../services/alertService';
 import type { ServiceContext } from '../services/context.types';
 import {
+  cacheSources,
   refreshSnapshots,
   removeUnfollowedRegions,
 } from '../services/feedService';
@@ -50,7 +51,7 @@ export const createSync = (context: ServiceContext) => {
       pollAlerts,
     });
     await applyLocalState();
-    await runSteps(context, { deliverRecaps, deliverStopNotice });
+    await runSteps(context, { deliverRecaps, deliverStopNotice, cacheSources });
   };
 
   return { applyLocalState, syncWithServers };

@@ -1,3 +1,4 @@
+import { listSourceIds } from '../domain/sources';
 import { selectRegionIds } from '../store/selectors';
 import type { ServiceContext } from './context.types';
 
@@ -14,6 +15,25 @@ export const refreshSnapshots = async ({
       queryClient.prefetchQuery(queries.snapshots(regionId)),
     ),
   );
+};
+
+/** Sharing and Detail name the publishers, offline too. */
+export const cacheSources = async ({
+  getCachedSnapshots,
+  queries,
+  queryClient,
+  store,
+}: ServiceContext) => {
+  const cachedSources =
+    queryClient.getQueryData(queries.sources.queryKey)?.value ?? [];
+  const snapshots = selectRegionIds(store.getState()).flatMap(
+    regionId => getCachedSnapshots(regionId) ?? [],
+  );
+  const isCached = (sourceId: string) =>
+    cachedSources.some(({ id }) => id === sourceId);
+  if (!listSourceIds(snapshots).every(isCached)) {
+    await queryClient.prefetchQuery(queries.sources);
+  }
 };
 
 export const removeUnfollowedRegions = ({

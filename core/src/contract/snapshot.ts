@@ -9,9 +9,6 @@ import {
   timestampSchema,
 } from './fields';
 
-export const DEFAULT_SNAPSHOT_WEEKS = 12;
-export const MAX_SNAPSHOT_WEEKS = 156;
-
 const inputKindSchema = z.enum(INPUT_KINDS);
 
 const publishedFigureSchema = z.object({

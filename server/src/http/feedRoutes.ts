@@ -1,11 +1,11 @@
+import { type SourceInfo } from '@tidemark/core';
 import {
   levelChangeSchema,
   outbreakPageSchema,
   regionSchema,
   riskSnapshotSchema,
   sourceInfoSchema,
-  type SourceInfo,
-} from '@tidemark/core';
+} from '@tidemark/core/schemas';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';

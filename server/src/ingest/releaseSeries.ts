@@ -1,9 +1,5 @@
-import {
-  addDays,
-  calendarDateSchema,
-  type CalendarDate,
-  type Unit,
-} from '@tidemark/core';
+import { addDays, type CalendarDate, type Unit } from '@tidemark/core';
+import { calendarDateSchema } from '@tidemark/core/schemas';
 import { getSeriesKey } from '../sources/defineSource';
 import type { Observation, Source } from '../sources/source.types';
 

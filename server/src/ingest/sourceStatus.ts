@@ -1,11 +1,10 @@
 import {
   addDays,
-  calendarDateSchema,
   countDaysBetween,
-  timestampSchema,
   toUtcDate,
   type CalendarDate,
 } from '@tidemark/core';
+import { calendarDateSchema, timestampSchema } from '@tidemark/core/schemas';
 import type { Kysely } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../db/database';

@@ -1,4 +1,4 @@
-import { sourceInfoSchema } from '@tidemark/core';
+import { sourceInfoSchema } from '@tidemark/core/schemas';
 import { describe, expect, it } from 'vitest';
 import { ALL_SOURCES, readFixture } from '../../test/sources/readFixture';
 import { getRegionNames } from '../regions/regionNames';

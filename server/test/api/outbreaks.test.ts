@@ -1,4 +1,5 @@
-import { DAY_MS, outbreakPageSchema } from '@tidemark/core';
+import { DAY_MS } from '@tidemark/core';
+import { outbreakPageSchema } from '@tidemark/core/schemas';
 import type { FastifyInstance } from 'fastify';
 import { describe, expect, test } from 'vitest';
 import { createSampleNewsSources } from '../../dev/sampleReports';

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { outbreakPageSchema, type OutbreakReport } from '@tidemark/core';
+import { type OutbreakReport } from '@tidemark/core';
+import { outbreakPageSchema } from '@tidemark/core/schemas';
 import { parse } from 'csv-parse/sync';
 import pino from 'pino';
 import { beforeAll, expect, test } from 'vitest';

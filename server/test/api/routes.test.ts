@@ -3,7 +3,7 @@ import {
   regionSchema,
   riskSnapshotSchema,
   sourceInfoSchema,
-} from '@tidemark/core';
+} from '@tidemark/core/schemas';
 import { describe, expect, test } from 'vitest';
 import { createTestFeed, NEWEST_WEEK, startTestApi } from './testApi';
 

@@ -1,4 +1,4 @@
-import { regionSchema, riskSnapshotSchema } from '@tidemark/core';
+import { regionSchema, riskSnapshotSchema } from '@tidemark/core/schemas';
 import { describe, expect, it } from 'vitest';
 import { createTestFeed, describeSource } from './testFeed';
 

@@ -1,4 +1,4 @@
-import { levelChangeSchema } from '@tidemark/core';
+import { levelChangeSchema } from '@tidemark/core/schemas';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestFeed } from './testFeed';
 

@@ -1,7 +1,7 @@
 import type { FlatListProps } from 'react-native';
 import { CountryList, type Country } from 'react-native-country-picker-modal';
 import type { RegionOption } from '../../domain/regionSearch';
-import { layout } from '../../theme/layout';
+import { CARD_LIST_PROPS } from '../common/CardList';
 
 /**
  * The country picker's list with our own rows. Its own rows ignore the system
@@ -11,11 +11,10 @@ export const RegionList = (listProps: FlatListProps<RegionOption>) => {
   const flatListProps: FlatListProps<RegionOption> = {
     keyExtractor: option => option.region.id,
     getItemLayout: undefined,
-    ItemSeparatorComponent: null,
+    ...CARD_LIST_PROPS,
     initialNumToRender: 8,
     maxToRenderPerBatch: 6,
-    windowSize: 5,
-    contentContainerStyle: [layout.page, layout.stack],
+
     ...listProps,
   };
   return (

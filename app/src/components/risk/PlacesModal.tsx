@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../domain/place';
 import { useLocale } from '../../contexts/LocaleContext';
@@ -19,11 +20,11 @@ interface PlacesModalProps {
   onAddPlace(): void;
 }
 
-const PlaceLevels = ({ place }: { place: Place }) => {
+const PlaceLevels = memo(({ place }: { place: Place }) => {
   const locale = useLocale();
   const { t } = locale;
   const details = formatPlaceDetails(place, locale);
-  const { risks, isError } = usePlaceRisks(place);
+  const { overview, isError } = usePlaceRisks(place);
   return (
     <View style={[layout.tightStack, styles.levels]}>
       {details && (
@@ -31,12 +32,12 @@ const PlaceLevels = ({ place }: { place: Place }) => {
           {details}
         </AppText>
       )}
-      {!risks && (
+      {!overview && (
         <AppText color="textMuted">
           {t(isError ? 'status.connectTitle' : 'common.loading')}
         </AppText>
       )}
-      {risks?.map(({ pathogen, current }) => (
+      {overview?.risks.map(({ pathogen, current }) => (
         <View key={pathogen} style={[layout.wrapRow, layout.spread]}>
           <AppText>{t(`pathogen.${pathogen}`)}</AppText>
           <LevelBadge level={current?.level ?? null} />
@@ -44,7 +45,7 @@ const PlaceLevels = ({ place }: { place: Place }) => {
       ))}
     </View>
   );
-};
+});
 
 export const PlacesModal = ({
   isVisible,

@@ -1,6 +1,6 @@
-import { FlatList } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { CardList } from '../../components/common/CardList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/navigation/ScreenLayout';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -9,7 +9,6 @@ import { useAlertHistory } from '../../hooks/useAlertHistory';
 import { useLocale } from '../../contexts/LocaleContext';
 import { usePlaces } from '../../hooks/usePlaces';
 import { formatAlert } from '../../text/alertText';
-import { layout } from '../../theme/layout';
 import type { MainScreenProps } from '../../types/navigation.types';
 
 const SentAlertCard = ({
@@ -52,10 +51,9 @@ export const AlertHistoryScreen = ({
 
   return (
     <ScreenLayout title={t('alerts.title')}>
-      <FlatList
+      <CardList
         data={history}
         keyExtractor={({ pathogen, sentAt }) => `${pathogen}.${sentAt}`}
-        contentContainerStyle={layout.page}
         renderItem={({ item }) => (
           <SentAlertCard alert={item} onPress={() => handleOpen(item)} />
         )}

@@ -4,13 +4,9 @@ import {
   type OutbreakReport,
 } from '@tidemark/core';
 import { useCallback, useState } from 'react';
-import {
-  FlatList,
-  RefreshControl,
-  View,
-  type ListRenderItem,
-} from 'react-native';
+import { RefreshControl, View, type ListRenderItem } from 'react-native';
 import { ChipGroup } from '../../components/common/ChipGroup';
+import { CardList } from '../../components/common/CardList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadStatus } from '../../components/common/LoadStatus';
 import { Notice } from '../../components/common/Notice';
@@ -59,14 +55,10 @@ export const OutbreaksScreen = ({
 
   return (
     <ScreenLayout tab="Outbreaks" title={t('outbreaks.title')}>
-      <FlatList
+      <CardList
         testID="reports"
         data={reports}
         renderItem={renderReport}
-        contentContainerStyle={layout.page}
-        initialNumToRender={5}
-        maxToRenderPerBatch={4}
-        windowSize={7}
         onEndReached={
           hasNextPage && !isNextPageError ? loadNextPage : undefined
         }

@@ -1,4 +1,5 @@
 import { HistoryCard } from '../../components/chart/HistoryCard';
+import { Deferred } from '../../components/common/Deferred';
 import { IconButton } from '../../components/common/IconButton';
 import { LoadStatus } from '../../components/common/LoadStatus';
 import { InputsCard } from '../../components/detail/InputsCard';
@@ -24,9 +25,11 @@ export const PathogenDetailScreen = ({
   const { t, formatName } = useLocale();
   const { sync } = useRuntime();
   const place = useActivePlace();
-  const { risks, isError, freshness } = usePlaceRisks(place);
+  const { overview, isError, freshness } = usePlaceRisks(place);
   const shareRisks = useShareRisks();
-  const risk = risks?.find(candidate => candidate.pathogen === pathogen);
+  const risk = overview?.risks.find(
+    candidate => candidate.pathogen === pathogen,
+  );
 
   return (
     <ScreenLayout
@@ -46,28 +49,30 @@ export const PathogenDetailScreen = ({
       <ScrollPage>
         <FreshnessNotices {...freshness} />
         {risk ? (
-          <>
+          <Deferred>
             <ScoreCard risk={risk} place={place} />
             <EarlySignalNotice risks={[risk]} />
             {risk.confirmed && <HistoryCard risk={risk} place={place} />}
-            <InputsCard risk={risk} />
-            {risk.current && (
-              <ProfileEffectCard
-                place={place}
-                risk={risk.current}
-                modifiers={risk.modifiers}
-                onEditProfile={() => navigation.navigate('EditProfile')}
-              />
-            )}
-            {risk.confirmed && (
-              <SourcesCard
-                risk={risk}
-                onOpenMethod={() =>
-                  navigation.navigate('Article', { article: 'method' })
-                }
-              />
-            )}
-          </>
+            <Deferred>
+              <InputsCard risk={risk} />
+              {risk.current && (
+                <ProfileEffectCard
+                  place={place}
+                  risk={risk.current}
+                  modifiers={risk.modifiers}
+                  onEditProfile={() => navigation.navigate('EditProfile')}
+                />
+              )}
+              {risk.confirmed && (
+                <SourcesCard
+                  risk={risk}
+                  onOpenMethod={() =>
+                    navigation.navigate('Article', { article: 'method' })
+                  }
+                />
+              )}
+            </Deferred>
+          </Deferred>
         ) : (
           <LoadStatus isError={isError} onRetry={sync} />
         )}

@@ -1,12 +1,11 @@
-import { FlatList } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { CardList } from '../../components/common/CardList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/navigation/ScreenLayout';
 import { RecapCard } from '../../components/risk/RecapCard';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useActivePlace } from '../../hooks/usePlaces';
 import { useRecaps } from '../../hooks/useRecaps';
-import { layout } from '../../theme/layout';
 
 export const RecapScreen = () => {
   const { t, formatName } = useLocale();
@@ -19,11 +18,9 @@ export const RecapScreen = () => {
   );
   return (
     <ScreenLayout tab="Recap" title={t('recap.title')}>
-      <FlatList
-        tabIndex={0}
+      <CardList
         data={recaps}
         keyExtractor={recap => recap.weekStart}
-        contentContainerStyle={layout.page}
         renderItem={({ item }) => (
           <RecapCard recap={item} isNew={!item.isRead} />
         )}

@@ -11,7 +11,7 @@ import { useActivePlace } from '../../hooks/usePlaces';
 export const RecommendationsScreen = () => {
   const { t } = useLocale();
   const place = useActivePlace();
-  const { recommendations } = usePlaceRisks(place);
+  const { overview } = usePlaceRisks(place);
   return (
     <ScreenLayout title={t('recommendations.title')}>
       <ScrollPage>
@@ -29,7 +29,7 @@ export const RecommendationsScreen = () => {
           </AppText>
         </Card>
         <Card title={t('recommendations.everyday')}>
-          {recommendations.map(({ id, icon, authorities }) => (
+          {overview?.recommendations.map(({ id, icon, authorities }) => (
             <IconRow
               key={id}
               icon={icon}

@@ -1,22 +1,19 @@
-import { FlatList } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { CardList } from '../../components/common/CardList';
 import { ExternalLink } from '../../components/common/ExternalLink';
 import { LoadStatus } from '../../components/common/LoadStatus';
 import { ScreenLayout } from '../../components/navigation/ScreenLayout';
 import { useSources } from '../../hooks/useFeedQueries';
 import { useLocale } from '../../contexts/LocaleContext';
-import { layout } from '../../theme/layout';
 
 export const SourcesScreen = () => {
   const { t } = useLocale();
   const { data: sources, isError, retry } = useSources();
   return (
     <ScreenLayout title={t('about.sourcesTitle')}>
-      <FlatList
-        tabIndex={0}
+      <CardList
         data={sources}
-        contentContainerStyle={layout.page}
         ListHeaderComponent={
           <AppText color="textMuted">{t('about.sourcesIntro')}</AppText>
         }

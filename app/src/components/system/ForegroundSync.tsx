@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useRuntime } from '../contexts/RuntimeContext';
+import { useRuntime } from '../../contexts/RuntimeContext';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
-/** Syncs on launch, on resume and when the connection changes. */
-export const useForegroundSync = () => {
+/** Syncs on launch, on resume and when the connection changes. Draws nothing. */
+export const ForegroundSync = () => {
   const { device, sync, updateClock } = useRuntime();
+
   useEffect(() => {
     void sync();
     const appStateSubscription = AppState.addEventListener('change', state => {
@@ -22,4 +23,6 @@ export const useForegroundSync = () => {
       clearInterval(clockInterval);
     };
   }, [device, sync, updateClock]);
+
+  return null;
 };

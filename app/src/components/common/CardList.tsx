@@ -1,0 +1,32 @@
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACING.lg },
+  spacer: { marginBottom: SPACING.md },
+  footer: { marginTop: SPACING.md },
+});
+
+const Separator = () => <View style={styles.spacer} />;
+
+/**
+ * Separators and not `gap`: a scroll offset inside a gap matches no cell, and
+ * FlatList then renders every row from the first.
+ */
+export const CARD_LIST_PROPS = {
+  ItemSeparatorComponent: Separator,
+  contentContainerStyle: styles.content,
+  ListHeaderComponentStyle: styles.spacer,
+  ListFooterComponentStyle: styles.footer,
+  windowSize: 5,
+};
+
+export const CardList = <Item,>(props: FlatListProps<Item>) => (
+  <FlatList
+    tabIndex={0}
+    initialNumToRender={5}
+    maxToRenderPerBatch={2}
+    {...CARD_LIST_PROPS}
+    {...props}
+  />
+);

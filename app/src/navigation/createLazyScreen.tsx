@@ -1,0 +1,24 @@
+import { useEffect, useState, type ComponentType } from 'react';
+import type * as LazyScreens from './lazyScreens';
+
+let loadedScreens: typeof LazyScreens | undefined;
+
+export const loadLazyScreens = async () => {
+  loadedScreens ??= await import('./lazyScreens');
+  return loadedScreens;
+};
+
+/** Unlike React.lazy, this renders at once when the module has been preloaded. */
+export const createLazyScreen = <Props extends object>(
+  selectScreen: (screens: typeof LazyScreens) => ComponentType<Props>,
+) => {
+  const LazyScreen = (props: Props) => {
+    const [screens, setScreens] = useState(loadedScreens);
+    useEffect(() => {
+      void loadLazyScreens().then(setScreens);
+    }, []);
+    const Screen = screens && selectScreen(screens);
+    return Screen ? <Screen {...props} /> : null;
+  };
+  return LazyScreen;
+};

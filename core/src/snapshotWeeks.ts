@@ -1,0 +1,2 @@
+export const DEFAULT_SNAPSHOT_WEEKS = 12;
+export const MAX_SNAPSHOT_WEEKS = 156;
