@@ -1,5 +1,3 @@
-import axios from 'axios';
-
 export interface DevSession {
   mode: 'sample' | 'recorded' | 'live';
   /** Keeps each mode's and each replay date's storage apart. */
@@ -8,12 +6,23 @@ export interface DevSession {
   now: number;
 }
 
-export const fetchDevSession = async (serverUrl: string) =>
-  (await axios.get<DevSession>(`${serverUrl}/dev/session`)).data;
+const requestSession = async (
+  url: string,
+  options?: RequestInit,
+): Promise<DevSession> => {
+  const response = await fetch(url, options);
+  if (!response.ok) {
+    throw new Error(`HTTP ${response.status} for ${url}`);
+  }
+  return response.json();
+};
 
-export const advanceServerClock = async (
-  serverUrl: string,
-  advanceDays: number,
-) =>
-  (await axios.post<DevSession>(`${serverUrl}/dev/clock`, { advanceDays }))
-    .data;
+export const fetchDevSession = (serverUrl: string) =>
+  requestSession(`${serverUrl}/dev/session`);
+
+export const advanceServerClock = (serverUrl: string, advanceDays: number) =>
+  requestSession(`${serverUrl}/dev/clock`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ advanceDays }),
+  });

@@ -15,6 +15,12 @@ import { createSimulation } from './simulation';
 
 const SESSION_RETRY_MS = 1000;
 
+/** A phone reports these at launch; in a browser they cost a layout pass. */
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 /** The dev server listens only once its first import has finished. */
 const waitForSession = (): Promise<DevSession> =>
   fetchDevSession(location.origin).catch(async () => {
@@ -44,7 +50,8 @@ const startPreview = (session: DevSession) => {
     ),
   );
   runtime.i18n.on('languageChanged', language => {
-    document.documentElement.lang = language;
+    // Restyles the whole page, so it runs after the tap.
+    window.setTimeout(() => (document.documentElement.lang = language));
   });
   const applyFontScale = () =>
     document.body.style.setProperty(
@@ -57,7 +64,7 @@ const startPreview = (session: DevSession) => {
   createRoot(document.getElementById('phone')!).render(
     <>
       <DataModeBanner mode={session.mode} />
-      <App runtime={runtime} />
+      <App runtime={runtime} initialMetrics={WINDOW_METRICS} />
     </>,
   );
   createRoot(document.getElementById('panel')!).render(

@@ -4,32 +4,28 @@ import {
 } from '@react-navigation/native-stack';
 import type { PropsWithChildren } from 'react';
 import { useEntitlement } from '../hooks/usePurchases';
-import { AlertHistoryScreen } from '../screens/main/AlertHistoryScreen';
 import { HomeScreen } from '../screens/main/HomeScreen';
-import { OutbreaksScreen } from '../screens/main/OutbreaksScreen';
-import { PaywallScreen } from '../screens/main/PaywallScreen';
-import { RecapScreen } from '../screens/main/RecapScreen';
-import { RecommendationsScreen } from '../screens/main/RecommendationsScreen';
-import { ReportScreen } from '../screens/main/ReportScreen';
-import { SourcePageScreen } from '../screens/main/SourcePageScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
-import { ArticleScreen } from '../screens/settings/ArticleScreen';
-import { PlacesScreen } from '../screens/settings/PlacesScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { SourcesScreen } from '../screens/settings/SourcesScreen';
-import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
 import type { MainRoutes } from '../types/navigation.types';
 import { createLazyScreen } from './createLazyScreen';
 import { useStackOptions } from './useStackOptions';
 
-const PathogenDetailScreen = createLazyScreen(
-  screens => screens.PathogenDetailScreen,
-);
-const EditPlaceScreen = createLazyScreen(screens => screens.EditPlaceScreen);
-const EditProfileScreen = createLazyScreen(
-  screens => screens.EditProfileScreen,
-);
-const EditRegionScreen = createLazyScreen(screens => screens.EditRegionScreen);
+const AlertHistory = createLazyScreen('AlertHistoryScreen');
+const Outbreaks = createLazyScreen('OutbreaksScreen');
+const PathogenDetail = createLazyScreen('PathogenDetailScreen');
+const Paywall = createLazyScreen('PaywallScreen');
+const Recap = createLazyScreen('RecapScreen');
+const Recommendations = createLazyScreen('RecommendationsScreen');
+const Report = createLazyScreen('ReportScreen');
+const SourcePage = createLazyScreen('SourcePageScreen');
+const About = createLazyScreen('AboutScreen');
+const Article = createLazyScreen('ArticleScreen');
+const EditPlace = createLazyScreen('EditPlaceScreen');
+const EditProfile = createLazyScreen('EditProfileScreen');
+const EditRegion = createLazyScreen('EditRegionScreen');
+const Places = createLazyScreen('PlacesScreen');
+const Settings = createLazyScreen('SettingsScreen');
+const Sources = createLazyScreen('SourcesScreen');
+const Subscription = createLazyScreen('SubscriptionScreen');
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 
@@ -39,7 +35,7 @@ const TAB_OPTIONS: NativeStackNavigationOptions = {
 };
 
 const EntitlementGate = ({ children }: PropsWithChildren) =>
-  useEntitlement().isLocked ? <PaywallScreen /> : children;
+  useEntitlement().isLocked ? <Paywall /> : children;
 
 const renderGated = ({ children }: PropsWithChildren) => (
   <EntitlementGate>{children}</EntitlementGate>
@@ -51,31 +47,31 @@ const renderUngated = ({ children }: PropsWithChildren) => <>{children}</>;
 export const MainNavigator = () => (
   <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderGated}>
     <Stack.Screen name="Home" component={HomeScreen} options={TAB_OPTIONS} />
-    <Stack.Screen name="Recap" component={RecapScreen} options={TAB_OPTIONS} />
+    <Stack.Screen name="Recap" component={Recap} options={TAB_OPTIONS} />
     <Stack.Screen
       name="Outbreaks"
-      component={OutbreaksScreen}
+      component={Outbreaks}
       options={TAB_OPTIONS}
     />
-    <Stack.Screen name="PathogenDetail" component={PathogenDetailScreen} />
-    <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
-    <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
-    <Stack.Screen name="Report" component={ReportScreen} />
-    <Stack.Screen name="SourcePage" component={SourcePageScreen} />
+    <Stack.Screen name="PathogenDetail" component={PathogenDetail} />
+    <Stack.Screen name="Recommendations" component={Recommendations} />
+    <Stack.Screen name="AlertHistory" component={AlertHistory} />
+    <Stack.Screen name="Report" component={Report} />
+    <Stack.Screen name="SourcePage" component={SourcePage} />
     <Stack.Group screenLayout={renderUngated}>
       <Stack.Screen
         name="Settings"
-        component={SettingsScreen}
+        component={Settings}
         options={TAB_OPTIONS}
       />
-      <Stack.Screen name="EditRegion" component={EditRegionScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="Places" component={PlacesScreen} />
-      <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
-      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
-      <Stack.Screen name="Sources" component={SourcesScreen} />
-      <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="EditRegion" component={EditRegion} />
+      <Stack.Screen name="EditProfile" component={EditProfile} />
+      <Stack.Screen name="Places" component={Places} />
+      <Stack.Screen name="EditPlace" component={EditPlace} />
+      <Stack.Screen name="Subscription" component={Subscription} />
+      <Stack.Screen name="About" component={About} />
+      <Stack.Screen name="Sources" component={Sources} />
+      <Stack.Screen name="Article" component={Article} />
     </Stack.Group>
   </Stack.Navigator>
 );

@@ -14,9 +14,7 @@ import { MainNavigator } from './MainNavigator';
 /** After Home has been drawn, and before a likely first tap. */
 const PRELOAD_DELAY_MS = 300;
 
-const OnboardingNavigator = createLazyScreen(
-  screens => screens.OnboardingNavigator,
-);
+const OnboardingNavigator = createLazyScreen('OnboardingNavigator');
 
 export const RootNavigator = () => {
   const palette = usePalette();

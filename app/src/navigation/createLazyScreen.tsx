@@ -9,15 +9,13 @@ export const loadLazyScreens = async () => {
 };
 
 /** Unlike React.lazy, this renders at once when the module has been preloaded. */
-export const createLazyScreen = <Props extends object>(
-  selectScreen: (screens: typeof LazyScreens) => ComponentType<Props>,
-) => {
-  const LazyScreen = (props: Props) => {
+export const createLazyScreen = (name: keyof typeof LazyScreens) => {
+  const LazyScreen = (props: object) => {
     const [screens, setScreens] = useState(loadedScreens);
     useEffect(() => {
       void loadLazyScreens().then(setScreens);
     }, []);
-    const Screen = screens && selectScreen(screens);
+    const Screen = screens?.[name] as ComponentType | undefined;
     return Screen ? <Screen {...props} /> : null;
   };
   return LazyScreen;

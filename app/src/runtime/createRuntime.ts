@@ -90,7 +90,10 @@ export const createRuntime = (services: Services) => {
     push.onMessage(message => store.dispatch(receivePushMessage(message)));
     billing.onPurchase(purchase => recordPurchase(context, purchase));
     watchStore(store, getLanguage, () => i18n.changeLanguage(getLanguage()));
-    watchStore(store, selectPublishedState, applyLocalState);
+    // In a later task, so that the tap behind the change is drawn first.
+    watchStore(store, selectPublishedState, () =>
+      setTimeout(applyLocalState, 0),
+    );
     watchStore(store, selectRegionIds, sync);
     return { flushState };
   };
@@ -118,7 +121,6 @@ export const createRuntime = (services: Services) => {
     }
   };
 
-  /** Removing the places also clears the widget and the topics, through `watchStore`. */
   const deleteLocalData = async () => {
     clearCache();
     store.dispatch(resetLocalData());
@@ -126,6 +128,7 @@ export const createRuntime = (services: Services) => {
     await runSteps(context, {
       flushState,
       flushCache,
+      applyLocalState,
       cancelNotifications: () => device.notifier.cancelAll(),
     });
   };

@@ -3,6 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { View } from 'react-native';
 import type { PersonalRisk } from '../../domain/personalRisk';
 import { buildScoreHistory } from '../../domain/scoreHistory';
+import { Deferred } from '../common/Deferred';
 import { buildLinePath, type ChartScales } from './linePath';
 
 const WIDTH = 88;
@@ -28,25 +29,27 @@ export const Sparkline = ({
     week => week.score,
   );
   return (
-    <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
-        <Path
-          d={buildLinePath(scores, SCALES)}
-          fill="none"
-          stroke={color}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        {risk.current && (
-          <Circle
-            cx={SCALES.x(scores.length - 1)}
-            cy={SCALES.y(risk.current.score)}
-            r={DOT_RADIUS}
-            fill={color}
+    <View aria-hidden style={{ width: WIDTH, height: HEIGHT }}>
+      <Deferred>
+        <Svg width={WIDTH} height={HEIGHT}>
+          <Path
+            d={buildLinePath(scores, SCALES)}
+            fill="none"
+            stroke={color}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
           />
-        )}
-      </Svg>
+          {risk.current && (
+            <Circle
+              cx={SCALES.x(scores.length - 1)}
+              cy={SCALES.y(risk.current.score)}
+              r={DOT_RADIUS}
+              fill={color}
+            />
+          )}
+        </Svg>
+      </Deferred>
     </View>
   );
 };

@@ -19,6 +19,8 @@ export const CARD_LIST_PROPS = {
   ListHeaderComponentStyle: styles.spacer,
   ListFooterComponentStyle: styles.footer,
   windowSize: 5,
+  // Keeps the rendered rows when a page is appended.
+  strictMode: true,
 };
 
 export const CardList = <Item,>(props: FlatListProps<Item>) => (

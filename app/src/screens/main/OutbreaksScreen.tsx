@@ -1,17 +1,13 @@
-import {
-  OUTBREAK_PATHOGENS,
-  type OutbreakPathogen,
-  type OutbreakReport,
-} from '@tidemark/core';
+import type { OutbreakPathogen, OutbreakReport } from '@tidemark/core';
 import { useCallback, useState } from 'react';
 import { RefreshControl, View, type ListRenderItem } from 'react-native';
-import { ChipGroup } from '../../components/common/ChipGroup';
 import { CardList } from '../../components/common/CardList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadStatus } from '../../components/common/LoadStatus';
 import { Notice } from '../../components/common/Notice';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { ScreenLayout } from '../../components/navigation/ScreenLayout';
+import { PathogenFilter } from '../../components/outbreaks/PathogenFilter';
 import { ReportCard } from '../../components/outbreaks/ReportCard';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useOutbreaks } from '../../hooks/useOutbreaks';
@@ -65,18 +61,7 @@ export const OutbreaksScreen = ({
         refreshControl={<RefreshControl {...refreshProps} />}
         ListHeaderComponent={
           <View style={layout.stack}>
-            <ChipGroup
-              label={t('outbreaks.filter')}
-              choices={[
-                { value: null, label: t('outbreaks.all') },
-                ...OUTBREAK_PATHOGENS.map(value => ({
-                  value,
-                  label: t(`pathogen.${value}`),
-                })),
-              ]}
-              value={pathogen}
-              onChange={setPathogen}
-            />
+            <PathogenFilter value={pathogen} onChange={setPathogen} />
             <OfflineNotice savedAt={offlineSavedAt} />
           </View>
         }
