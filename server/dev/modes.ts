@@ -25,11 +25,11 @@ export interface DevMode extends ShiftedClock {
 
 const modeSettingsSchema = z.object({
   SOURCES: z.enum(['sample', 'recorded', 'live']).default('sample'),
+  REPLAY_DATE: calendarDateSchema.optional(),
 });
 
 const recordedSettingsSchema = z.object({
   RECORDINGS_DIR: z.string('required when SOURCES=recorded'),
-  REPLAY_DATE: calendarDateSchema.optional(),
 });
 
 export const createSampleMode = (startTime: number): DevMode => {
@@ -50,22 +50,16 @@ export const createSampleMode = (startTime: number): DevMode => {
 const createRecordedMode = (
   environment: Environment,
   livePublishers: Publishers,
+  startTime: number,
 ): DevMode => {
-  const { RECORDINGS_DIR, REPLAY_DATE } = parseSettings(
-    recordedSettingsSchema,
-    environment,
-  );
+  const { RECORDINGS_DIR } = parseSettings(recordedSettingsSchema, environment);
   const openRecordedSession = createRecordedDownloader(
     resolveRepositoryPath(RECORDINGS_DIR),
   );
   return {
-    ...createShiftedClock(
-      REPLAY_DATE ? Date.parse(`${REPLAY_DATE}T12:00:00Z`) : Date.now(),
-    ),
+    ...createShiftedClock(startTime),
     name: 'recorded',
-    storageKey: REPLAY_DATE
-      ? `recorded_${REPLAY_DATE.replaceAll('-', '_')}`
-      : 'recorded',
+    storageKey: 'recorded',
     publishers: {
       sources: livePublishers.sources.map(hideUnpublishedWeeks),
       newsSources: livePublishers.newsSources,
@@ -76,22 +70,39 @@ const createRecordedMode = (
   };
 };
 
+const createLiveMode = (publishers: Publishers): DevMode => ({
+  ...createShiftedClock(Date.now()),
+  name: 'live',
+  storageKey: 'live',
+  publishers,
+  pastImportDays: [],
+});
+
 export const selectMode = (
   environment: Environment,
   config: Config,
 ): DevMode => {
-  switch (parseSettings(modeSettingsSchema, environment).SOURCES) {
-    case 'sample':
-      return createSampleMode(Date.now());
-    case 'recorded':
-      return createRecordedMode(environment, createLivePublishers(config));
-    case 'live':
-      return {
-        ...createShiftedClock(Date.now()),
-        name: 'live',
-        storageKey: 'live',
-        publishers: createLivePublishers(config),
-        pastImportDays: [],
-      };
+  const { SOURCES, REPLAY_DATE } = parseSettings(
+    modeSettingsSchema,
+    environment,
+  );
+  if (SOURCES === 'live') {
+    return createLiveMode(createLivePublishers(config));
   }
+  const createMode = (startTime: number) =>
+    SOURCES === 'sample'
+      ? createSampleMode(startTime)
+      : createRecordedMode(
+          environment,
+          createLivePublishers(config),
+          startTime,
+        );
+  if (!REPLAY_DATE) {
+    return createMode(Date.now());
+  }
+  const mode = createMode(Date.parse(`${REPLAY_DATE}T12:00:00Z`));
+  return {
+    ...mode,
+    storageKey: `${mode.name}_${REPLAY_DATE.replaceAll('-', '_')}`,
+  };
 };

@@ -1,13 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { createTestDatabase } from '../support/database';
 import { describeWithRecordings } from '../support/recordings';
 import { fetchJson, spawnNode } from './childProcess';
-import { createTestDatabase } from '../support/database';
 
 const spawnDevServer = (settings = {}) =>
   spawnNode(['--import', 'tsx', 'server/dev/main.ts'], {
     SOURCES: 'sample',
+    REPLAY_DATE: '2026-12-28',
     ...settings,
   });
 
