@@ -1,9 +1,9 @@
 import { addDays, getFreshInputScores, toUtcDate } from '@tidemark/core';
-import pino from 'pino';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { readFeed } from '../src/feed/readFeed';
 import { importSources } from '../src/ingest/importSources';
 import { createTestDatabase } from '../test/support/database';
+import { createImportContext } from '../test/support/importContext';
 import { importNextDays, importPastDays } from './devImports';
 import { createSampleMode } from './modes';
 
@@ -13,12 +13,7 @@ const startSample = async (startDate: string) => {
   const { db } = await createTestDatabase();
   const mode = createSampleMode(Date.parse(`${startDate}T09:00:00Z`));
   const { clock, publishers } = mode;
-  const context = {
-    ...publishers,
-    db,
-    clock,
-    logger: pino({ level: 'silent' }),
-  };
+  const context = createImportContext({ ...publishers, db, clock });
   await importPastDays(context, mode);
   await importSources(context);
   return {

@@ -63,6 +63,9 @@ export const recordSources = async (
         storedPeriodEnds: new Set(),
         reportDroppedRow: () => {},
       });
+      if ('series' in source) {
+        await source.readReleaseDate?.({ download, today });
+      }
     } catch (error) {
       result.error = (error as Error).message;
     }

@@ -11,7 +11,7 @@ interface HistoryKey {
 }
 
 export type StoredHistory = HistoryKey & SnapshotHistory & { builtAt: number };
-export type RegionalUpdate = HistoryKey & HistoryUpdate;
+type RegionalUpdate = HistoryKey & HistoryUpdate;
 
 /** The histories of `regionIds`, or of all regions, ordered by region. */
 export const loadSnapshotHistories = async (

@@ -4,16 +4,10 @@ import type { Database } from '../db/database';
 import { getSeriesKey } from '../sources/defineSource';
 import { InvalidReleaseError } from '../sources/errors';
 import type { ReadContext, Source } from '../sources/source.types';
-import { findCollapses, removeUnreportedZeros } from './collapse';
 import type { DroppedRows, PreparedRelease } from './import.types';
-import { findOutliers } from './outliers';
-import { findHoldReason, type CheckedRelease } from './releaseChecks';
-import {
-  filterObservations,
-  groupIntoSeries,
-  type ReleaseSeries,
-} from './releaseSeries';
+import { filterObservations, groupIntoSeries } from './releaseSeries';
 import { identifyRelease, summarizeRelease } from './releaseSummary';
+import { reviewRelease } from './reviewRelease';
 import { loadSeriesHistories } from './seriesHistories';
 import type { ReleaseIdentity, SourceStateRow } from './sourceState.types';
 import { loadPeriodEnds, storeObservations } from './storeObservations';
@@ -31,41 +25,6 @@ export interface ReleaseContext extends Omit<ReadContext, 'storedPeriodEnds'> {
   droppedRows: DroppedRows;
   acceptHeld: boolean;
 }
-
-/** Returns the series to store. Throws if the release must be held. */
-const checkRelease = (
-  release: Pick<
-    CheckedRelease,
-    'source' | 'series' | 'summary' | 'storedPointsByKey'
-  >,
-  { state, droppedRows, reportDroppedRow, acceptHeld }: ReleaseContext,
-): ReleaseSeries[] => {
-  const { series, summary, storedPointsByKey } = release;
-  const collapses = findCollapses(series, storedPointsByKey);
-  const outliers = findOutliers(series, storedPointsByKey);
-  const strayOutlier = outliers.length === 1 ? outliers[0] : undefined;
-  if (strayOutlier) {
-    reportDroppedRow(strayOutlier.reason);
-  }
-
-  const holdReason = findHoldReason({
-    ...release,
-    collapses,
-    outliers,
-    droppedRows,
-    storedSummary: state?.stored_release ?? null,
-    storedDroppedRowCount: state?.dropped_row_count ?? 0,
-  });
-  const isAccepted =
-    acceptHeld && summary.digest === state?.held_release?.digest;
-  if (holdReason && !isAccepted) {
-    throw new ImplausibleReleaseError(holdReason, summary);
-  }
-  return filterObservations(
-    removeUnreportedZeros(series, collapses),
-    row => row !== strayOutlier?.observation,
-  );
-};
 
 /** Reads and checks the source's current release. Writes nothing. */
 export const prepareRelease = async (
@@ -95,19 +54,32 @@ export const prepareRelease = async (
   }
 
   // A week that was running when the release appeared stays partial in it.
+  const releasedOn = (await source.readReleaseDate?.(context)) ?? today;
   const endedWeeks = filterObservations(
     allWeeks,
-    row => row.periodEnd < identity.firstSeenOn,
+    ({ periodEnd }) =>
+      periodEnd < identity.firstSeenOn && periodEnd < releasedOn,
   );
-  const summary = summarizeRelease(endedWeeks, identity);
+  const summary = summarizeRelease(endedWeeks, observations, identity);
   const histories = await loadSeriesHistories(db, [source]);
   const storedPointsByKey = new Map(
     histories.map(history => [getSeriesKey(history), history.points]),
   );
-  const series = checkRelease(
-    { source, series: endedWeeks, summary, storedPointsByKey },
-    context,
-  );
+  const { holdReason, series, dropReasons } = reviewRelease({
+    source,
+    series: endedWeeks,
+    summary,
+    droppedRows,
+    storedPointsByKey,
+    storedSummary: state?.stored_release ?? null,
+    storedDroppedRowCount: state?.dropped_row_count ?? 0,
+  });
+  const isAccepted =
+    context.acceptHeld && identity.digest === state?.held_release?.digest;
+  if (holdReason && !isAccepted) {
+    throw new ImplausibleReleaseError(holdReason, identity);
+  }
+  dropReasons.forEach(reportDroppedRow);
 
   const lastSuccessAt = state?.stored_release && state.last_success_at;
   const publicationWindow = {

@@ -1,18 +1,18 @@
 import type { HistoryPoint } from '../scoring/history.types';
 import { getSeriesKey } from '../sources/defineSource';
 import type { Source } from '../sources/source.types';
-import type { Collapse } from './collapse';
 import type { DroppedRows } from './import.types';
 import type { Outlier } from './outliers';
 import type { ReleaseSeries } from './releaseSeries';
 import type { ReleaseSummary } from './sourceState.types';
+import type { ZeroRun } from './zeroRuns';
 
 export interface CheckedRelease {
   source: Source;
   series: ReleaseSeries[];
   summary: ReleaseSummary;
   droppedRows: DroppedRows;
-  collapses: Collapse[];
+  collapses: ZeroRun[][];
   outliers: Outlier[];
   storedSummary: ReleaseSummary | null;
   storedDroppedRowCount: number;
@@ -56,15 +56,36 @@ const checkCompleteness: ReleaseCheck = release => {
   }
 };
 
-/** A collapse holds the source until most of its series report again. */
-const checkCollapse: ReleaseCheck = ({ collapses }) => {
-  const collapse = collapses.find(
-    ({ zeroRuns }) =>
-      zeroRuns.filter(run => run.isOngoing).length >= zeroRuns.length / 2,
+/**
+ * A file that is cut between two rows is well formed, but it has not grown and
+ * lacks the row that ended the stored one. So does a file whose oldest weeks
+ * came last and were trimmed, but then no series reaches back that far.
+ */
+const checkLastRow: ReleaseCheck = release => {
+  const { series, summary, storedSummary: stored } = release;
+  if (
+    !stored?.lastRow ||
+    release.source.isIncremental ||
+    summary.observationCount > stored.observationCount
+  ) {
+    return;
+  }
+  const { seriesKey, periodEnd } = stored.lastRow;
+  const rowsUpToWeek = series
+    .flatMap(({ observations }) => observations)
+    .filter(row => row.periodEnd <= periodEnd);
+  const hasLastRow = rowsUpToWeek.some(
+    row => row.periodEnd === periodEnd && getSeriesKey(row) === seriesKey,
   );
-  if (collapse) {
-    const { metric, periodEnd, zeroRuns } = collapse;
-    return `Week ending ${periodEnd} not reported: ${metric} fell from an active level to 0 in ${zeroRuns.length} series`;
+  if (rowsUpToWeek.length > 0 && !hasLastRow) {
+    return `Truncated release: it lacks the last row of the stored one, ${seriesKey} ${periodEnd}`;
+  }
+};
+
+const checkCollapse: ReleaseCheck = ({ collapses: [runs] }) => {
+  const first = runs?.[0]?.zeros[0];
+  if (first) {
+    return `Week ending ${first.periodEnd} not reported: ${first.metric} fell from an active level to 0 in ${runs.length} series`;
   }
 };
 
@@ -91,6 +112,7 @@ const checkErasedHistory: ReleaseCheck = ({ series, storedPointsByKey }) => {
 export const findHoldReason: ReleaseCheck = release =>
   checkDroppedRows(release) ??
   checkCompleteness(release) ??
+  checkLastRow(release) ??
   checkCollapse(release) ??
   checkOutliers(release) ??
   checkErasedHistory(release);

@@ -1,12 +1,17 @@
 import { addDays, type CalendarDate, type Unit } from '@tidemark/core';
 import { calendarDateSchema } from '@tidemark/core/schemas';
 import { getSeriesKey } from '../sources/defineSource';
-import type { Observation, Source } from '../sources/source.types';
+import type {
+  Observation,
+  SeriesDescription,
+  Source,
+} from '../sources/source.types';
 
-export interface ReleaseSeries {
-  regionId: string;
-  metric: string;
-  unit: Unit;
+export interface ReleaseSeries
+  extends Pick<
+    SeriesDescription,
+    'regionId' | 'metric' | 'unit' | 'fallbackScale'
+  > {
   /** Ascending by `periodEnd`, one per week. */
   observations: Observation[];
 }
@@ -82,9 +87,9 @@ export const groupIntoSeries = (
   };
 
   const seriesByKey = new Map<string, ReleaseSeries>(
-    source.series.map(({ regionId, metric, unit }) => [
+    source.series.map(({ regionId, metric, unit, fallbackScale }) => [
       getSeriesKey({ regionId, metric }),
-      { regionId, metric, unit, observations: [] },
+      { regionId, metric, unit, fallbackScale, observations: [] },
     ]),
   );
   for (const row of observations) {

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { CalendarDate } from '@tidemark/core';
 import { getSeriesKey } from '../sources/defineSource';
 import { InvalidReleaseError } from '../sources/errors';
+import type { Observation } from '../sources/source.types';
 import type { ReleaseSeries } from './releaseSeries';
 import type {
   ReleaseIdentity,
@@ -29,8 +30,10 @@ export const identifyRelease = (
   return { digest, firstSeenOn: knownRelease?.firstSeenOn ?? today };
 };
 
+/** `fileRows` is the reader's output, of which `release` holds a subset. */
 export const summarizeRelease = (
   release: ReleaseSeries[],
+  fileRows: Observation[],
   identity: ReleaseIdentity,
 ): ReleaseSummary => {
   const newestPeriodEnds = release
@@ -40,13 +43,16 @@ export const summarizeRelease = (
   if (!newestPeriodEnd) {
     throw new InvalidReleaseError('Release holds no valid observations');
   }
+  const observations = new Set(release.flatMap(series => series.observations));
+  const lastRow = fileRows.findLast(row => observations.has(row));
   return {
     ...identity,
     newestPeriodEnd,
     seriesCount: newestPeriodEnds.length,
-    observationCount: release.reduce(
-      (sum, series) => sum + series.observations.length,
-      0,
-    ),
+    observationCount: observations.size,
+    lastRow: lastRow && {
+      seriesKey: getSeriesKey(lastRow),
+      periodEnd: lastRow.periodEnd,
+    },
   };
 };

@@ -9,9 +9,11 @@ export interface ReleaseIdentity {
 
 export interface ReleaseSummary extends ReleaseIdentity {
   newestPeriodEnd: CalendarDate;
-  /** Series with at least one value above zero. */
+  /** Series with at least one observation. */
   seriesCount: number;
   observationCount: number;
+  /** The last observation in the order of the publisher's file. */
+  lastRow?: { seriesKey: string; periodEnd: CalendarDate };
 }
 
 export interface SourceStateRow {

@@ -44,7 +44,7 @@ export interface SeriesDescription {
   pausesInSummer?: boolean;
 }
 
-export interface DownloadOptions {
+interface DownloadOptions {
   /** Set for a page of a larger result, which a 304 would leave incomplete. */
   unconditional?: boolean;
 }
@@ -79,6 +79,13 @@ export interface Source extends SourceInfo {
   /** What the reader has been run against. */
   verification: 'recording' | 'excerpt' | 'description';
   series: readonly SeriesDescription[];
-  /** Rejects with `InvalidReleaseError` when the release cannot be trusted. */
+  /**
+   * Resolves to observations that end with the file's last, so derived ones come
+   * first. Rejects with `InvalidReleaseError` when the release cannot be trusted.
+   */
   read(context: ReadContext): Promise<Observation[]>;
+  /** The day of the current release, for a publisher that lists a running week. */
+  readReleaseDate?(
+    context: Pick<ReadContext, 'download' | 'today'>,
+  ): Promise<CalendarDate>;
 }

@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { type OutbreakReport } from '@tidemark/core';
 import { outbreakPageSchema } from '@tidemark/core/schemas';
 import { parse } from 'csv-parse/sync';
-import pino from 'pino';
 import { beforeAll, expect, test } from 'vitest';
 import { createRecordedDownloader } from '../../dev/recordedDownload';
 import { createApi } from '../../src/http/createApi';
@@ -11,6 +10,7 @@ import { importSources } from '../../src/ingest/importSources';
 import { NEWS_SOURCES } from '../../src/outbreaks/newsSources';
 import { findLocation } from '../../src/outbreaks/tagging/location';
 import { createTestDatabase } from '../support/database';
+import { createImportContext } from '../support/importContext';
 import {
   describeWithRecordings,
   describeWithTruth,
@@ -19,14 +19,12 @@ import {
 } from '../support/recordings';
 
 const replayNews = async (date: string): Promise<OutbreakReport[]> => {
-  const context = {
+  const context = createImportContext({
     db: (await createTestDatabase()).db,
-    sources: [],
     newsSources: NEWS_SOURCES,
     clock: () => Date.parse(date),
-    logger: pino({ level: 'silent' }),
     openDownloadSession: createRecordedDownloader(recordingsDirectory),
-  };
+  });
   await importSources(context);
   const api = await createApi(context);
   const reports = [];

@@ -5,9 +5,9 @@ import type { ApiOptions } from '../../src/http/api.types';
 import { createApi } from '../../src/http/createApi';
 import { importSources } from '../../src/ingest/importSources';
 import type { NewsItem, NewsSource } from '../../src/outbreaks/news.types';
-import { NotFoundError } from '../../src/sources/errors';
 import type { Source } from '../../src/sources/source.types';
 import { createTestDatabase } from '../support/database';
+import { createImportContext } from '../support/importContext';
 
 export const START_TIME = Date.parse('2026-01-23T12:00:00Z');
 export const NEWEST_WEEK = '2026-01-18';
@@ -89,17 +89,13 @@ export const createTestFeed = async () => {
     selection: 'all',
     read: async () => [...newsItems],
   };
-  const context = {
+  const context = createImportContext({
     db: database.db,
     sources: [figureSource],
     newsSources: [newsSource],
     clock: () => now,
     logger: pino({ level: 'trace' }, { write: line => logLines.push(line) }),
-    openDownloadSession: () => ({
-      download: (url: string) => Promise.reject(new NotFoundError(url)),
-      receivedValidators: {},
-    }),
-  };
+  });
 
   return {
     database,

@@ -11,6 +11,12 @@ import {
 
 const goodCsv = buildCsv(61);
 const cutBefore = (text: string) => goodCsv.slice(0, goodCsv.indexOf(text));
+const sortByRegion = (csv: string) =>
+  CSV_HEADER +
+  csv
+    .match(/^[A-Z].*\n/gm)
+    .sort()
+    .join('');
 
 const BAD_RELEASES = [
   ['an empty body', '', /is empty/],
@@ -23,6 +29,11 @@ const BAD_RELEASES = [
     'a file cut between weeks',
     cutBefore(`AT,${getPeriodEnd(-20)}`),
     /Truncated release: its newest week/,
+  ],
+  [
+    'a file sorted by region and cut between two rows of the last',
+    sortByRegion(goodCsv).replace(/^IT,2026-[^]*/m, ''),
+    /lacks the last row of the stored one, IT flu 2026-01-25/,
   ],
   [
     'a file that lost regions',
@@ -109,22 +120,6 @@ describe('a stray row', () => {
       state: 'ok',
       droppedRowCount: 1,
     });
-  });
-});
-
-describe('zeros that are stored', () => {
-  test('one region at 0 while the others stay high', async () => {
-    const fixture = await createImportedFixture();
-    fixture.publishCsv(replaceValue(goodCsv, 'DE', 1, 0));
-    await fixture.importAt(getReleaseTime(1));
-    expect((await fixture.readPoints()).at(-1).value).toBe(0);
-  });
-
-  test('a season that fades to 0 everywhere', async () => {
-    const fixture = await createImportedFixture();
-    fixture.publishCsv(buildCsv(30, 12, 4, 1, 0));
-    await fixture.importAt(getReleaseTime(5));
-    expect((await fixture.readPoints()).at(-1).value).toBe(0);
   });
 });
 

@@ -1,4 +1,3 @@
-import pino from 'pino';
 import { readFeed } from '../../src/feed/readFeed';
 import type { ImportOptions } from '../../src/ingest/import.types';
 import { importSources } from '../../src/ingest/importSources';
@@ -10,6 +9,7 @@ import {
 } from '../../src/sources/download/httpDownloader';
 import type { Source } from '../../src/sources/source.types';
 import { createTestDatabase } from '../support/database';
+import { createImportContext } from '../support/importContext';
 import { serveFile, startPublisher } from './loopbackPublisher';
 import { buildCsv, createCsvSource, getReleaseTime } from './testSources';
 
@@ -33,16 +33,14 @@ export const createImportFixture = async (options: FixtureOptions = {}) => {
   };
   const sources = [official, createCsvSource(publisher.url, 'wastewater')];
   let now = getReleaseTime(0);
-  const context = {
+  const context = createImportContext({
     db,
     sources,
-    newsSources: [],
     clock: () => now,
-    logger: pino({ level: 'silent' }),
     openDownloadSession: createHttpDownloader({
       limits: { requestIntervalMs: 0, retryDelayMs: 1, ...options.limits },
     }),
-  };
+  });
   const readSnapshots = async () =>
     (await readFeed(db, { sources, now })).snapshotsByRegion.get('DE') ?? [];
 

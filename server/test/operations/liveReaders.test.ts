@@ -1,10 +1,10 @@
-import pino from 'pino';
 import { expect, test } from 'vitest';
 import { importSources } from '../../src/ingest/importSources';
 import { NEWS_SOURCES } from '../../src/outbreaks/newsSources';
 import { createHttpDownloader } from '../../src/sources/download/httpDownloader';
 import { createSources } from '../../src/sources/registry';
 import { createTestDatabase } from '../support/database';
+import { createImportContext } from '../support/importContext';
 import {
   serveEndlessBody,
   serveFile,
@@ -20,12 +20,11 @@ const importFromHandler = async (handler, sources) => {
   const openSession = createHttpDownloader({
     limits: { requestIntervalMs: 0, retryDelayMs: 1 },
   });
-  return importSources({
+  const context = createImportContext({
     db,
     sources,
     newsSources: NEWS_SOURCES,
-    clock: Date.now,
-    logger: pino({ level: 'silent' }),
+    clock: () => Date.parse('2026-01-23T12:00:00Z'),
     openDownloadSession: (validators, signal) => {
       const session = openSession(validators, signal);
       return {
@@ -34,6 +33,7 @@ const importFromHandler = async (handler, sources) => {
       };
     },
   });
+  return importSources(context);
 };
 
 test.each([

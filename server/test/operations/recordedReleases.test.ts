@@ -1,21 +1,22 @@
 import { createReadStream } from 'node:fs';
 import { basename, join } from 'node:path';
-import pino from 'pino';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createRecordedDownload } from '../../dev/recordedDownload';
-import { findCollapses } from '../../src/ingest/collapse';
 import { importSources } from '../../src/ingest/importSources';
-import { findOutliers } from '../../src/ingest/outliers';
-import { findHoldReason } from '../../src/ingest/releaseChecks';
 import {
   filterObservations,
   groupIntoSeries,
 } from '../../src/ingest/releaseSeries';
 import { summarizeRelease } from '../../src/ingest/releaseSummary';
+import { reviewRelease } from '../../src/ingest/reviewRelease';
 import { getSeriesKey } from '../../src/sources/defineSource';
 import { ignoreNotFound } from '../../src/sources/errors';
 import { createSources } from '../../src/sources/registry';
 import { createTestDatabase } from '../support/database';
+import {
+  createImportContext,
+  createStubDownloader,
+} from '../support/importContext';
 import {
   describeWithRecordings,
   recordingsDirectory,
@@ -24,80 +25,100 @@ import {
 const TODAY = '2027-01-01';
 const sources = createSources({ includeFluNet: true });
 
-const readRecordedSeries = async source => {
-  const reportDroppedRow = () => {};
-  const observations = await source
+const ignoreDroppedRow = () => {};
+
+const readRecordedRows = source =>
+  source
     .read({
       download: createRecordedDownload(recordingsDirectory),
       today: TODAY,
       storedPeriodEnds: new Set(),
-      reportDroppedRow,
+      reportDroppedRow: ignoreDroppedRow,
     })
     .catch(ignoreNotFound);
-  return groupIntoSeries(source, observations ?? [], TODAY, reportDroppedRow);
-};
 
-/** The hold reason, or undefined, of each release if weeks arrived one by one. */
-const replayWeeklyReleases = (source, allSeries) => {
-  const periodEnds = new Set(
-    allSeries.flatMap(one => one.observations.map(row => row.periodEnd)),
-  );
-  let stored = { storedSummary: null, storedPointsByKey: new Map() };
-  return [...periodEnds].sort().map(periodEnd => {
+const listRows = series => series.flatMap(({ observations }) => observations);
+
+/** Reviews one release per recorded week, as if the weeks arrived one by one. */
+const replayWeeklyReleases = (source, fileRows) => {
+  const allSeries = groupIntoSeries(source, fileRows, TODAY, ignoreDroppedRow);
+  const periodEnds = new Set(fileRows.map(row => row.periodEnd));
+  let storedSummary = null;
+  let storedSeries = [];
+  const holdReasons = [...periodEnds].sort().map(periodEnd => {
     const series = filterObservations(
       allSeries,
       row => row.periodEnd <= periodEnd,
     );
-    const summary = summarizeRelease(series, {});
-    const reason = findHoldReason({
-      ...stored,
+    const summary = summarizeRelease(series, fileRows, {});
+    const review = reviewRelease({
       source,
       series,
       summary,
-      collapses: findCollapses(series, stored.storedPointsByKey),
-      outliers: findOutliers(series, stored.storedPointsByKey),
       droppedRows: { count: 0 },
+      storedSummary,
       storedDroppedRowCount: 0,
-    });
-    stored = {
-      storedSummary: summary,
       storedPointsByKey: new Map(
-        series.map(one => [getSeriesKey(one), one.observations]),
+        storedSeries.map(stored => [getSeriesKey(stored), stored.observations]),
       ),
-    };
-    return reason && `${source.id}: ${reason}`;
+    });
+    storedSummary = summary;
+    storedSeries = review.series;
+    return review.holdReason && `${source.id}: ${review.holdReason}`;
   });
+  const storedRows = new Set(listRows(storedSeries));
+  const removedRows = listRows(allSeries).filter(row => !storedRows.has(row));
+  return { holdReasons, removedRows };
 };
 
-const importDirectory = async (
-  db,
-  sourceId: string,
-  directory: string,
-  date: string,
-) => {
+const importDirectory = async (db, sourceId, directory, date) => {
+  const downloadRecording = createRecordedDownload(recordingsDirectory);
   const download = async (url: string) =>
-    createReadStream(join(recordingsDirectory, directory, basename(url)));
-  const [result] = await importSources({
-    db,
-    sources: sources.filter(source => source.id === sourceId),
-    newsSources: [],
-    openDownloadSession: () => ({ download, receivedValidators: {} }),
-    clock: () => Date.parse(date),
-    logger: pino({ level: 'silent' }),
-  });
+    /\.[ct]sv$/.test(url)
+      ? createReadStream(join(recordingsDirectory, directory, basename(url)))
+      : downloadRecording(url);
+  const [result] = await importSources(
+    createImportContext({
+      db,
+      sources: sources.filter(source => source.id === sourceId),
+      openDownloadSession: createStubDownloader(download),
+      clock: () => Date.parse(date),
+    }),
+  );
   return result.reason ?? result.outcome;
 };
 
 describeWithRecordings('recorded releases', () => {
-  test('no week of any source is held, summers included', async () => {
-    const reasons = [];
-    for (const source of sources) {
-      reasons.push(
-        ...replayWeeklyReleases(source, await readRecordedSeries(source)),
-      );
-    }
-    expect(reasons.length).toBeGreaterThan(4_000);
-    expect(reasons.filter(Boolean)).toEqual([]);
+  describe('replayed week by week', () => {
+    const holdReasons = [];
+    const removedRows = [];
+
+    beforeAll(async () => {
+      for (const source of sources) {
+        const fileRows = (await readRecordedRows(source)) ?? [];
+        const replay = replayWeeklyReleases(source, fileRows);
+        holdReasons.push(...replay.holdReasons);
+        removedRows.push(...replay.removedRows);
+      }
+    });
+
+    test('are never held, summers included', () => {
+      expect(holdReasons.length).toBeGreaterThan(4_000);
+      expect(holdReasons.filter(Boolean)).toEqual([]);
+    });
+
+    test("lose Estonia's 0 between consultation rates of 214 and 210", () => {
+      expect(removedRows).toContainEqual({
+        regionId: 'EE',
+        metric: 'ari',
+        periodEnd: '2025-03-30',
+        value: 0,
+      });
+    });
+
+    test('lose at most 30 values', () => {
+      expect(removedRows.length).toBeLessThanOrEqual(30);
+    });
   });
 
   test.each([

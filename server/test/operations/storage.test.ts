@@ -11,6 +11,9 @@ import {
 const removeWeek = (csv: string, week: number) =>
   csv.replace(new RegExp(`.*${getPeriodEnd(week)}.*\n`, 'g'), '');
 
+const reverseRows = (csv: string) =>
+  CSV_HEADER + csv.match(/.*\n/g).slice(1).reverse().join('');
+
 const findPoint = async (fixture, week: number) =>
   (await fixture.readPoints()).find(
     point => point.periodEnd === getPeriodEnd(week),
@@ -39,6 +42,16 @@ describe('stored observations', () => {
     expect(await findPoint(fixture, -109)).toMatchObject({ value: 60 });
   });
 
+  test('a newest-first file that loses its oldest weeks is not cut off', async () => {
+    const fixture = await createImportFixture();
+    fixture.publishCsv(reverseRows(buildCsv()));
+    await fixture.importAt(getReleaseTime(0));
+    fixture.publishCsv(
+      reverseRows(buildCsv(61).replace(/.*,202[34]-.*\n/g, '')),
+    );
+    expect((await fixture.importAt(getReleaseTime(1))).outcome).toBe('stored');
+  });
+
   test('a restating source is scored from its newest release alone', async () => {
     const fixture = await createImportedFixture({
       source: { restatesHistory: true },
@@ -62,8 +75,7 @@ describe('stored observations', () => {
 
   test('the same rows in another order change nothing', async () => {
     const fixture = await createImportedFixture();
-    const rows = buildCsv().trim().split('\n').slice(1);
-    fixture.publishCsv(`${CSV_HEADER}${rows.reverse().join('\n')}\n`);
+    fixture.publishCsv(reverseRows(buildCsv()));
     expect(await fixture.importAt(getReleaseTime(0, 1))).toMatchObject({
       outcome: 'unchanged',
     });

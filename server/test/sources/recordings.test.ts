@@ -107,9 +107,20 @@ const EXCERPTS = [
       ),
     expected: { 'CH covid 2026-09-27': matchRounded((132.38 + 635.78) / 2) },
   },
+  {
+    sourceId: 'phac-wastewater',
+    path: 'phac-wastewater/wastewater_aggregate_2026-10-31.textcopy.csv',
+    relabel: text => text.replaceAll('Toronto,,Toronto', 'Ontario,,'),
+    expected: { 'CA-ON covid 2026-10-24': matchRounded(28.586619747166, 9) },
+  },
 ];
 
 const readFile = path => readFileSync(join(recordingsDirectory, path), 'utf8');
+
+const readRecording = sourceId =>
+  readFixture(sourceId, undefined, {
+    download: createRecordedDownload(recordingsDirectory),
+  });
 
 describeWithRecordings('readers on recorded files', () => {
   const recordedSourceIds = ALL_SOURCES.filter(
@@ -119,12 +130,8 @@ describeWithRecordings('readers on recorded files', () => {
   it.each(recordedSourceIds)(
     '%s gives the published values, once each, and drops no row',
     async sourceId => {
-      const download = createRecordedDownload(recordingsDirectory);
-
-      const { observations, values, droppedRows } = await readFixture(
+      const { observations, values, droppedRows } = await readRecording(
         sourceId,
-        undefined,
-        { download },
       );
 
       expect(values).toMatchObject(SPOT_VALUES[sourceId]);
@@ -132,6 +139,15 @@ describeWithRecordings('readers on recorded files', () => {
       expect(droppedRows).toEqual([]);
     },
   );
+
+  it.each([
+    ['cdc-nssp', /^US-IA \w+ 2026-0(5-[1-3]|[67])/],
+    ['ecdc-erviss-laboratories', /^CY (flu|rsv)/],
+  ])('%s omits the false zeros of %s', async (sourceId, keyPattern) => {
+    const { values } = await readRecording(sourceId);
+
+    expect(Object.keys(values).filter(key => keyPattern.test(key))).toEqual([]);
+  });
 
   it.each(OTHER_FILES)('%s reads %s', async (sourceId, path, expected) => {
     expect((await readFixture(sourceId, readFile(path))).values).toMatchObject(

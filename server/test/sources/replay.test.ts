@@ -1,7 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
 import { addWeeks, INPUT_KINDS, PATHOGENS } from '@tidemark/core';
-import { pino } from 'pino';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createRecordedDownload } from '../../dev/recordedDownload';
 import { hideUnpublishedWeeks } from '../../dev/replaySource';
@@ -10,6 +9,10 @@ import { importSources } from '../../src/ingest/importSources';
 import { GERMAN_STATES, US_STATES } from '../../src/regions/subregions';
 import { createSources } from '../../src/sources/registry';
 import { createTestDatabase } from '../support/database';
+import {
+  createImportContext,
+  createStubDownloader,
+} from '../support/importContext';
 import {
   describeWithRecordings,
   recordingsDirectory,
@@ -20,14 +23,13 @@ import { ALL_SOURCES, createTestContext, joinLines } from './readFixture';
 const replayImport = async (date, sources, download) => {
   const { db } = await createTestDatabase();
   const now = Date.parse(`${date}T12:00:00Z`);
-  const results = await importSources({
+  const context = createImportContext({
     db,
     sources: sources.map(hideUnpublishedWeeks),
-    newsSources: [],
-    openDownloadSession: () => ({ download, receivedValidators: {} }),
+    openDownloadSession: createStubDownloader(download),
     clock: () => now,
-    logger: pino({ level: 'silent' }),
   });
+  const results = await importSources(context);
   return { results, ...(await readFeed(db, { sources, now })) };
 };
 

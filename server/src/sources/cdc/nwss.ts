@@ -85,6 +85,6 @@ export const cdcNwss = defineSource({
         regionId: 'US',
         value: computeMedian(group.map(({ value }) => value)),
       }));
-    return [...states, ...nation];
+    return [...nation, ...states];
   },
 });

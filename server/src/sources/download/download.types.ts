@@ -1,6 +1,6 @@
 import type { Download } from '../source.types';
 
-export interface HttpValidator {
+interface HttpValidator {
   etag?: string;
   lastModified?: string;
 }

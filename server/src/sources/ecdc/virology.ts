@@ -90,7 +90,7 @@ const readVirology = async (context: ReadContext, fileName: string) => {
       periodEnd,
       value,
     }));
-  return [...positivities, ...counts];
+  return [...counts, ...positivities];
 };
 
 export const ervissLaboratories = defineSource({

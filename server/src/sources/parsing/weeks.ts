@@ -14,6 +14,7 @@ type DateParser = (text: string) => CalendarDate;
 export const SUNDAY = 0;
 export const MONDAY = 1;
 export const WEDNESDAY = 3;
+export const THURSDAY = 4;
 export const SATURDAY = 6;
 
 const MAX_CACHED_DATES = 5000;

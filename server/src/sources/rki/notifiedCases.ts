@@ -1,4 +1,4 @@
-import { addDays, type Pathogen } from '@tidemark/core';
+import type { Pathogen } from '@tidemark/core';
 import { GERMAN_STATES } from '../../regions/subregions';
 import { defineSource, describeSeries } from '../defineSource';
 import { listGroups, sumBy, type Reading } from '../parsing/readings';
@@ -11,6 +11,7 @@ import {
   getFileUrl,
   parseRegionNumber,
 } from './publisher';
+import { readReleaseDate } from './releaseDate';
 
 interface CaseRow {
   reading: Reading;
@@ -21,12 +22,12 @@ const FLU_REPOSITORY = 'Influenzafaelle_in_Deutschland';
 const RSV_REPOSITORY = 'Respiratorische_Synzytialvirusfaelle_in_Deutschland';
 const LAG_DAYS = 4;
 
-const readCaseRows = async (
+const readCaseRows = (
   context: ReadContext,
   url: string,
   pathogen: Pathogen,
-): Promise<CaseRow[]> => {
-  const rows = await readTable(context, url, {
+): Promise<CaseRow[]> =>
+  readTable(context, url, {
     delimiter: '\t',
     columns: ['Meldewoche', 'Region_Id', 'Fallzahl', 'Inzidenz'],
     where: { Altersgruppe: '00+' },
@@ -40,11 +41,6 @@ const readCaseRows = async (
       return [{ reading, caseCount: row.getNumber('Fallzahl') ?? NaN }];
     },
   });
-  // A Thursday release may include the running week, whose count stays partial
-  // until the next Thursday.
-  const newestPeriodEnd = addDays(context.today, -LAG_DAYS);
-  return rows.filter(({ reading }) => reading.periodEnd <= newestPeriodEnd);
-};
 
 /**
  * The flu file omits a state that has no cases. A cut-off file or a dropped row
@@ -102,8 +98,9 @@ export const rkiInfluenza = defineSource({
     const zeros = listGroups(rows, row => row.reading.periodEnd).flatMap(
       weekRows => listOmittedZeros(weekRows, hasDroppedRows),
     );
-    return [...rows.map(row => row.reading), ...zeros];
+    return [...zeros, ...rows.map(row => row.reading)];
   },
+  readReleaseDate: context => readReleaseDate(context, FLU_REPOSITORY),
 });
 
 export const rkiRsv = defineSource({
@@ -127,4 +124,5 @@ export const rkiRsv = defineSource({
     );
     return rows.map(row => row.reading);
   },
+  readReleaseDate: context => readReleaseDate(context, RSV_REPOSITORY),
 });

@@ -3,13 +3,9 @@ import {
   COVID_CASE_HISTORY_START,
   defineSource,
   describeSeries,
-  HISTORY_START,
 } from '../defineSource';
-import { computePercent, listGroups, sumBy } from '../parsing/readings';
-import { InvalidRowError, type Row } from '../parsing/row';
-import { readTable } from '../parsing/table';
-import { parseMmwrWeek } from '../parsing/weeks';
-import type { ReadContext, Source } from '../source.types';
+import type { Source } from '../source.types';
+import { readWeeklyTotals } from './weeklyTotals';
 
 interface Disease {
   pathogen: Pathogen;
@@ -18,14 +14,6 @@ interface Disease {
   columnPrefix: string;
   syndrome?: Syndrome;
   historyStart?: string;
-}
-
-interface VisitFile {
-  name: string;
-  visitColumn: string;
-  /** When set, the value is visits as a percentage of this column. */
-  totalColumn?: string;
-  where?: Record<string, string>;
 }
 
 const TAIWAN_CDC = {
@@ -53,63 +41,6 @@ const COVID: Disease = {
   fileSuffix: 'COVID-19',
   columnPrefix: 'COVID-19',
   historyStart: COVID_CASE_HISTORY_START,
-};
-
-const COLUMNS = { year: '年', week: '週', ageBand: '年齡別', county: '縣市' };
-const FIRST_YEAR = new Date(HISTORY_START).getUTCFullYear();
-
-const getCount = (row: Row, column: string): number => {
-  const count = row.getNumber(column);
-  if (count === null) {
-    throw new InvalidRowError(`column "${column}" is empty`);
-  }
-  return count;
-};
-
-// The files have a row per week, county and age band, and no total.
-const readWeeklyTotals = async (
-  context: ReadContext,
-  metric: string,
-  { name, visitColumn, totalColumn, where }: VisitFile,
-) => {
-  const rows = await readTable(
-    context,
-    `https://od.cdc.gov.tw/eic/${name}.csv`,
-    {
-      columns: [...Object.values(COLUMNS), visitColumn].concat(
-        totalColumn ?? [],
-      ),
-      where,
-      parseRow: row => {
-        const year = getCount(row, COLUMNS.year);
-        // Early years number their weeks by another rule.
-        if (year < FIRST_YEAR) {
-          return [];
-        }
-        return [
-          {
-            periodEnd: parseMmwrWeek(`${year}-${getCount(row, COLUMNS.week)}`),
-            stratum: `${row.getText(COLUMNS.county)} ${row.getText(
-              COLUMNS.ageBand,
-            )}`,
-            visitCount: getCount(row, visitColumn),
-            totalCount: totalColumn ? getCount(row, totalColumn) : 0,
-          },
-        ];
-      },
-    },
-  );
-  const distinctRows = listGroups(rows, row => JSON.stringify(row)).map(
-    ([row]) => row,
-  );
-  return listGroups(distinctRows, row => row.periodEnd).map(weekRows => {
-    const visitCount = sumBy(weekRows, row => row.visitCount);
-    const totalCount = sumBy(weekRows, row => row.totalCount);
-    const value = totalColumn
-      ? computePercent(visitCount, totalCount)
-      : visitCount;
-    return { regionId: 'TW', metric, periodEnd: weekRows[0].periodEnd, value };
-  });
 };
 
 const createEmergencySource = (
