@@ -1,4 +1,6 @@
+import { updatePlace } from '../src/store/slices/placesSlice';
 import { updatePreferences } from '../src/store/slices/settingsSlice';
+import { BERLIN } from './support/places';
 import { createOnboardedPhone } from './support/testPhone';
 
 const listRecaps = phone => phone.runtime.store.getState().recaps.items;
@@ -72,11 +74,29 @@ describe('weekly recap', () => {
     ]);
   });
 
-  it('waits for fresh data when the cache is stale', async () => {
+  it('waits while the feed is stale', async () => {
     const phone = await createOnboardedPhone();
-    phone.feed.isOffline = true;
+    phone.feed.mapSnapshot = snapshot => ({
+      ...snapshot,
+      updatedAt: '2027-01-08T00:00:00Z',
+    });
     await phone.syncAfterDays(9);
     expect(listRecaps(phone)).toEqual([]);
+  });
+
+  it("includes Thursday's release when Friday's first refresh fails", async () => {
+    const phone = await createOnboardedPhone({
+      scores: { 'DE-BY': { flu: [30, 55] } },
+    });
+    await phone.dispatch(updatePreferences({ recapDay: 5 }));
+    await phone.syncAfterDays(5);
+    phone.feed.isOffline = true;
+    await phone.syncAfterDays(2);
+    phone.feed.isOffline = false;
+
+    await phone.runtime.sync();
+
+    expect(listRecaps(phone)).toMatchObject([{ levelsEnd: { flu: 'high' } }]);
   });
 
   it('keeps recaps a week apart when the recap day changes', async () => {
@@ -89,8 +109,19 @@ describe('weekly recap', () => {
 
   it('builds none from a phone clock that is ten years fast', async () => {
     const phone = await createOnboardedPhone();
+    await phone.syncAfterDays(7);
     phone.time = Date.parse('2037-01-08');
     await phone.runtime.sync();
     expect(listRecaps(phone)).toEqual([]);
+  });
+
+  it('arrives for a region that was chosen under a fast clock', async () => {
+    const phone = await createOnboardedPhone();
+    const now = Date.parse('2037-01-08');
+    await phone.dispatch(
+      updatePlace({ id: 1, changes: { region: BERLIN }, now }),
+    );
+    await phone.syncAfterDays(9);
+    expect(listWeekStarts(phone)).toEqual(['2027-01-11']);
   });
 });

@@ -120,16 +120,20 @@ interface RecapRequest {
   newestRecap: WeeklyRecap | undefined;
   /** 0 is Sunday. */
   recapDay: number;
-  now: number;
+  /** When `snapshots` were fetched, in epoch ms. */
+  fetchedAt: number;
 }
 
-/** The recaps due since `newestRecap`, oldest first. None is built from stale data. */
+/**
+ * The recaps due since `newestRecap`, oldest first. A recap is final, so none is
+ * built from snapshots that are stale or were fetched before its day.
+ */
 export const buildDueRecaps = ({
   place,
   snapshots,
   newestRecap,
   recapDay,
-  now,
+  fetchedAt,
 }: RecapRequest): WeeklyRecap[] => {
   const updateTime = getUpdateTime(snapshots);
   if (updateTime === null) {
@@ -139,7 +143,7 @@ export const buildDueRecaps = ({
     newestRecap ? getRecapEnd(newestRecap) : place.followedSince,
     7,
   );
-  const lastDay = toLocalDate(Math.min(now, getStaleTime(updateTime)));
+  const lastDay = toLocalDate(Math.min(fetchedAt, getStaleTime(updateTime)));
   const recaps: WeeklyRecap[] = [];
   for (
     let day = addDays(lastDay, -MAX_BACKFILL_DAYS);

@@ -8,16 +8,23 @@ import { showNotification } from './notificationService';
 
 /** Stores the recaps due for `place` and returns the newest of them. */
 const storeDueRecaps = (
-  { store, getNow, getCachedSnapshots }: ServiceContext,
+  { store, queries, queryClient }: ServiceContext,
   place: Place,
 ): WeeklyRecap | undefined => {
-  const { recaps, settings } = store.getState();
+  const { clock, recaps, settings } = store.getState();
+  const cached = queryClient.getQueryData(
+    queries.snapshots(place.region.id).queryKey,
+  );
+  if (!cached) {
+    return undefined;
+  }
   const dueRecaps = buildDueRecaps({
     place,
-    snapshots: getCachedSnapshots(place.region.id) ?? [],
+    snapshots: cached.value,
     newestRecap: recaps.items.find(({ placeId }) => placeId === place.id),
     recapDay: settings.recapDay,
-    now: getNow(),
+    // The server's time bounds a phone clock that is fast.
+    fetchedAt: Math.min(cached.fetchedAt, clock.lastServerTime),
   });
   for (const recap of dueRecaps) {
     store.dispatch(addRecap({ ...recap, placeId: place.id, isRead: false }));

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DAY_MS } from '@tidemark/core';
 import {
   MAX_PLACE_COUNT,
   type Place,
@@ -6,6 +7,7 @@ import {
 } from '../../domain/place';
 import { toLocalDate } from '../../domain/time';
 import { completeOnboarding } from '../actions';
+import { recordServerTime } from './clockSlice';
 
 interface PlacesState {
   items: Place[];
@@ -75,11 +77,20 @@ export const placesSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(completeOnboarding, (state, action) => {
-      if (state.items.length === 0) {
-        appendPlace(state, action);
-      }
-    });
+    builder
+      .addCase(completeOnboarding, (state, action) => {
+        if (state.items.length === 0) {
+          appendPlace(state, action);
+        }
+      })
+      .addCase(recordServerTime, (state, { payload: serverTime }) => {
+        // A day written under a fast clock would hold back every recap.
+        for (const place of state.items) {
+          if (place.followedSince > toLocalDate(serverTime + DAY_MS)) {
+            place.followedSince = toLocalDate(serverTime);
+          }
+        }
+      });
   },
 });
 
