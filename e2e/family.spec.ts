@@ -102,7 +102,11 @@ for (const push of ['topics', 'local']) {
       expect([...requestedRegions].filter(Boolean)).toEqual(['DE-BE']);
       expect(
         await page.evaluate(() =>
-          localStorage.getItem('sample/tidemark.state'),
+          Object.entries(localStorage)
+            .filter(
+              ([key]) => key.includes('/tidemark.') && !key.endsWith('regions'),
+            )
+            .join(),
         ),
       ).not.toMatch(/Mum|DE-BY/);
       await expectRecap(app, 'Toddler', 'Berlin', 'RSV is still Moderate');

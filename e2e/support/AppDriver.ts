@@ -99,6 +99,13 @@ export class AppDriver {
     return this.page.getByRole('banner').getByRole('heading').click();
   }
 
+  /** Home redraws its cards after its title. */
+  private waitForPlace(name: string) {
+    return expect(this.getCard('flu')).toHaveAccessibleName(
+      new RegExp(`^${name}`),
+    );
+  }
+
   async addPlace(
     label: string,
     { region = 'Bavaria', ...profile }: PlaceInput,
@@ -111,9 +118,7 @@ export class AppDriver {
     await this.pressButton('common.next');
     await this.fillProfile(profile);
     await this.pressButton('common.save');
-    await expect(this.getCard('flu')).toHaveAccessibleName(
-      new RegExp(`^${label}`),
-    );
+    await this.waitForPlace(label);
   }
 
   async switchPlace(name: string) {
@@ -122,6 +127,7 @@ export class AppDriver {
       .getByRole('radio', { name: new RegExp(`^${name}`) })
       .click();
     await expect(this.page.getByRole('dialog')).toBeHidden();
+    await this.waitForPlace(name);
   }
 
   /** Runs `action` with the dev panel open, and waits for the sync that follows a change. */

@@ -27,6 +27,8 @@ const visitOnboarding = async (app, inspect) => {
   const route = await heldRequest;
   await inspect('home-loading');
   await route.continue();
+  // A slow inspection outlasts the request's timeout.
+  await app.pressPanelButton('Sync now');
 };
 
 const visitRiskScreens = async (app, inspect) => {

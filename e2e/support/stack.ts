@@ -5,6 +5,8 @@ import { createInterface } from 'node:readline';
 import { build, preview, type PreviewServer } from 'vite';
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, '../..');
+/** A Friday far from any holiday, so that no result depends on when the tests run. */
+const REPLAY_DATE = '2027-01-29';
 export const VITE_CONFIG_FILE = resolve(ROOT_DIRECTORY, 'app/vite.config.mts');
 
 export const buildPreview = () => build({ configFile: VITE_CONFIG_FILE });
@@ -19,7 +21,7 @@ const startDevServer = () =>
       ['--import', 'tsx', 'server/dev/main.ts'],
       {
         cwd: ROOT_DIRECTORY,
-        env: { ...process.env, SOURCES: 'sample', PORT: '0' },
+        env: { ...process.env, SOURCES: 'sample', REPLAY_DATE, PORT: '0' },
         stdio: ['ignore', 'pipe', 'inherit'],
       },
     );
