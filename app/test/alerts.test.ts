@@ -1,10 +1,13 @@
 import { DEFAULT_ALERT_PREFS } from '../src/domain/place';
 import { removePlace, updatePlace } from '../src/store/slices/placesSlice';
+import { updatePreferences } from '../src/store/slices/settingsSlice';
 import { BERLIN, HIGH_RISK_PROFILE } from './support/places';
 import { createOnboardedPhone } from './support/testPhone';
 
 const REGIONAL_RISE = 'Flu in Bavaria: The regional level rose to High.';
 const PERSONAL_RISE = 'Flu in Bavaria: The personal level rose to High.';
+const MERGED_RISE =
+  'Flu in Bavaria: The regional level rose to Moderate. The personal level rose to High.';
 const MOTHER = { label: 'Mum', profile: HIGH_RISK_PROFILE };
 
 const createPhone = (flu, places) =>
@@ -15,6 +18,8 @@ const createPhone = (flu, places) =>
 
 const editFirstPlace = (phone, changes) =>
   phone.dispatch(updatePlace({ id: 1, changes, now: phone.time }));
+
+const waitForTimers = () => new Promise(resolve => setTimeout(resolve, 0));
 
 const reviseFlu = (phone, score) => {
   phone.feed.mapSnapshot = snapshot =>
@@ -111,9 +116,20 @@ describe('personal alerts', () => {
   it('merges a personal and a regional rise', async () => {
     const phone = await createPhone([10, 30], [MOTHER]);
     await phone.syncAfterDays(7);
-    expect(phone.listAlertTexts()).toEqual([
-      'Flu in Bavaria: The regional level rose to Moderate. The personal level rose to High.',
-    ]);
+    expect(phone.listAlertTexts()).toEqual([MERGED_RISE]);
+  });
+
+  it('merges them when a setting changes between the two responses', async () => {
+    const phone = await createPhone([10, 30], [MOTHER]);
+    phone.feed.beforeResponse = async request => {
+      if (request.endsWith('/alerts')) {
+        await waitForTimers();
+        phone.runtime.store.dispatch(updatePreferences({ language: 'en' }));
+        await waitForTimers();
+      }
+    };
+    await phone.syncAfterDays(7);
+    expect(phone.listAlertTexts()).toEqual([MERGED_RISE]);
   });
 
   it('omits the personal rise when its toggle is off', async () => {
@@ -234,4 +250,21 @@ describe('behind the paywall', () => {
       'Tidemark alerts have stopped',
     ]);
   });
+});
+
+describe('a buyer who returns after more than 14 days', () => {
+  it.each([
+    ['the same process', () => {}],
+    ['a new process', phone => phone.createRuntime()],
+  ])(
+    'gets the net change in %s when the store answers last',
+    async (_name, resumeApp) => {
+      const phone = await createPhone([30, 55, 55, 55]);
+      const { getEntitlement } = phone.billing;
+      phone.billing.getEntitlement = () => waitForTimers().then(getEntitlement);
+      resumeApp(phone);
+      await phone.syncAfterDays(21);
+      expect(phone.listAlertTexts()).toEqual([REGIONAL_RISE]);
+    },
+  );
 });

@@ -26,7 +26,7 @@ export interface AlertBaselines {
   personal: Partial<Record<string, PersonalBaseline>>;
 }
 
-export interface AlertChange {
+interface AlertChange {
   kind: 'regionalRise' | 'regionalDrop' | 'personalRise';
   placeId: number;
   region: PlaceRegion;

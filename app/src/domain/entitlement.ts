@@ -1,7 +1,7 @@
 import { DAY_MS } from '@tidemark/core';
 import type { Plan, Purchase } from '../types/billing.types';
 
-export const TRIAL_DAYS = 7;
+const TRIAL_DAYS = 7;
 const STORE_GRACE_MS = 14 * DAY_MS;
 const MISSING_PURCHASE_GRACE_MS = DAY_MS;
 
@@ -15,7 +15,7 @@ export interface EntitlementRecord {
   missingSince: number | null;
 }
 
-export interface Entitlement {
+interface Entitlement {
   state: 'trial' | 'trialExpired' | Purchase['state'];
   isLocked: boolean;
   /** Locked only because the store has not confirmed the purchase for 14 days. */

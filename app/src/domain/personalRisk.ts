@@ -35,7 +35,7 @@ export interface CurrentRisk {
 }
 
 /** What the newest published figures confirmed. Expiry does not change it. */
-export interface ConfirmedRisk {
+interface ConfirmedRisk {
   level: Level;
   weekEnd: CalendarDate;
   asOf: CalendarDate;

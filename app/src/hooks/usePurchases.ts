@@ -8,11 +8,13 @@ import {
   restorePurchase,
 } from '../services/purchaseService';
 import { useRootSelector } from '../store/hooks';
-import { selectEntitlement } from '../store/selectors';
+import { selectEntitlement, selectIsAwaitingStore } from '../store/selectors';
 import type { Plan } from '../types/billing.types';
 
 export const useEntitlement = () =>
   useRootSelector(selectEntitlement, shallowEqual);
+
+export const useIsAwaitingStore = () => useRootSelector(selectIsAwaitingStore);
 
 export const useProducts = () => {
   const runtime = useRuntime();

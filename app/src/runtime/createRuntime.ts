@@ -54,7 +54,7 @@ export const createRuntime = (services: Services) => {
     queryClient,
     device,
   );
-  const deviceLanguage = pickLanguage(device.getLocaleTags());
+  let deviceLanguage = pickLanguage(device.getLocaleTags());
   const i18n = createI18n(deviceLanguage);
 
   const getLanguage = () =>
@@ -113,9 +113,10 @@ export const createRuntime = (services: Services) => {
   const sync = async (): Promise<void> => {
     try {
       const { flushState } = await load();
+      // Android keeps the process when the phone's language changes.
+      deviceLanguage = pickLanguage(device.getLocaleTags());
       updateClock();
-      await syncWithServers();
-      await Promise.all([flushState(), flushCache()]);
+      await syncWithServers(() => Promise.all([flushState(), flushCache()]));
     } catch (error) {
       device.logError('sync', error);
     }

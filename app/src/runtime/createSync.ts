@@ -1,4 +1,9 @@
-import { deliverAlerts, deliverStopNotice } from '../services/alertService';
+import { shallowEqual } from 'react-redux';
+import {
+  deliverAlerts,
+  deliverStopNotice,
+  updateAlertBaselines,
+} from '../services/alertService';
 import type { ServiceContext } from '../services/context.types';
 import {
   cacheSources,
@@ -10,6 +15,7 @@ import { verifyEntitlement } from '../services/purchaseService';
 import { deliverRecaps } from '../services/recapService';
 import { createTopicUpdater } from '../services/topicService';
 import { publishWidget } from '../services/widgetService';
+import { selectEntitlement } from '../store/selectors';
 
 type Steps = Record<string, (context: ServiceContext) => unknown>;
 
@@ -28,30 +34,46 @@ export const runSteps = async (context: ServiceContext, steps: Steps) => {
 
 export const createSync = (context: ServiceContext) => {
   const updateTopics = createTopicUpdater(context);
+  const readEntitlement = () => selectEntitlement(context.store.getState());
 
-  const pollAlerts = async () => {
-    await updateTopics();
-    await context.push.poll();
-  };
-
-  /** Brings everything outside the store in line with it, without the network. */
+  /** Brings everything outside the store in line with it, without the network. Sends nothing. */
   const applyLocalState = () =>
     runSteps(context, {
       removeUnfollowedRegions,
       updateTopics,
-      deliverAlerts,
+      updateAlertBaselines,
       publishWidget,
     });
 
-  const syncWithServers = async () => {
+  /**
+   * Only a locked app waits for the app store before it delivers. Android fires
+   * no timer in the background, so the store's timeout may never elapse.
+   */
+  const syncWithServers = async (flushStorage: () => Promise<unknown>) => {
+    const verification = runSteps(context, { verifyEntitlement });
+    const pollAlerts = async () => {
+      if (readEntitlement().isLocked) {
+        await verification;
+      }
+      await updateTopics();
+      await context.push.poll();
+    };
+
     await runSteps(context, {
-      verifyEntitlement,
       refreshPermission,
       refreshSnapshots,
       pollAlerts,
     });
-    await applyLocalState();
-    await runSteps(context, { deliverRecaps, deliverStopNotice, cacheSources });
+    const publishedEntitlement = readEntitlement();
+    await runSteps(context, { deliverAlerts, deliverRecaps, applyLocalState });
+    await runSteps(context, { flushStorage, cacheSources });
+
+    await verification;
+    if (!shallowEqual(publishedEntitlement, readEntitlement())) {
+      await applyLocalState();
+    }
+    await runSteps(context, { deliverStopNotice });
+    await flushStorage();
   };
 
   return { applyLocalState, syncWithServers };

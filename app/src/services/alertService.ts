@@ -3,36 +3,60 @@ import {
   advanceBaselines,
   findChanges,
   pruneAlertHistory,
+  type SentAlert,
   type WatchedRisk,
 } from '../domain/alerts';
 import { assessRisks } from '../domain/personalRisk';
 import { toLocalDate } from '../domain/time';
-import { selectEntitlement, selectUnlockedPlaces } from '../store/selectors';
+import { selectEntitlement } from '../store/selectors';
 import { recordAlerts, setStopNoticeSent } from '../store/slices/alertsSlice';
 import { formatAlert } from '../text/alertText';
 import type { ServiceContext } from './context.types';
 import { showNotification } from './notificationService';
 
-const listWatchedRisks = (
-  { store, getCachedSnapshots }: ServiceContext,
-  now: number,
-): WatchedRisk[] =>
-  selectUnlockedPlaces(store.getState()).flatMap(place =>
+/** Also while the app is locked, so that a temporary lock loses no change. */
+const listWatchedRisks = ({
+  store,
+  getCachedSnapshots,
+  getNow,
+}: ServiceContext): WatchedRisk[] =>
+  store.getState().places.items.flatMap(place =>
     assessRisks(
       getCachedSnapshots(place.region.id) ?? [],
       place.profile,
-      toUtcDate(now),
+      toUtcDate(getNow()),
     )
       .filter(risk => place.alertPrefs[risk.pathogen])
       .map(risk => ({ place, risk })),
   );
 
+export const updateAlertBaselines = (
+  context: ServiceContext,
+  newAlerts: SentAlert[] = [],
+) => {
+  const { alerts, places } = context.store.getState();
+  context.store.dispatch(
+    recordAlerts({
+      baselines: advanceBaselines(
+        alerts.baselines,
+        listWatchedRisks(context),
+        newAlerts.map(alert => alert.pathogen),
+      ),
+      newAlerts,
+      earlierAlerts: pruneAlertHistory(alerts.history, places.items),
+    }),
+  );
+};
+
 /** Sends at most one alert per pathogen and local day. A held change waits for the next day. */
 export const deliverAlerts = async (context: ServiceContext) => {
   const { store, getLocale, getNow } = context;
+  if (selectEntitlement(store.getState()).isLocked) {
+    return;
+  }
   const now = getNow();
-  const { alerts, places } = store.getState();
-  const watchedRisks = listWatchedRisks(context, now);
+  const { alerts } = store.getState();
+  const watchedRisks = listWatchedRisks(context);
   const newAlerts = PATHOGENS.filter(
     pathogen => alerts.lastAlertDays[pathogen] !== toLocalDate(now),
   )
@@ -44,17 +68,7 @@ export const deliverAlerts = async (context: ServiceContext) => {
     .filter(alert => alert.changes.length > 0);
 
   // Recorded before the first await, so that overlapping syncs cannot send twice.
-  store.dispatch(
-    recordAlerts({
-      baselines: advanceBaselines(
-        alerts.baselines,
-        watchedRisks,
-        newAlerts.map(alert => alert.pathogen),
-      ),
-      newAlerts,
-      earlierAlerts: pruneAlertHistory(alerts.history, places.items),
-    }),
-  );
+  updateAlertBaselines(context, newAlerts);
   await Promise.all(
     newAlerts.map(alert =>
       showNotification(context, {

@@ -1,4 +1,5 @@
 import { isActivePurchase } from '../domain/entitlement';
+import { updateDeviceState } from '../store/slices/deviceSlice';
 import { recordStoreAnswer } from '../store/slices/entitlementSlice';
 import type { Plan, Purchase } from '../types/billing.types';
 import type { ServiceContext } from './context.types';
@@ -21,11 +22,15 @@ export const recordPurchase = (
   store.dispatch(recordStoreAnswer({ answer, now: getNow() }));
 };
 
-export const verifyEntitlement = async (context: ServiceContext) =>
-  recordPurchase(
-    context,
-    await applyStoreTimeout(context.billing.getEntitlement()),
-  );
+export const verifyEntitlement = async (context: ServiceContext) => {
+  const { billing, store, getNow } = context;
+  const storeCheckedAt = getNow();
+  try {
+    recordPurchase(context, await applyStoreTimeout(billing.getEntitlement()));
+  } finally {
+    store.dispatch(updateDeviceState({ storeCheckedAt }));
+  }
+};
 
 export const fetchProducts = async ({ billing }: ServiceContext) => {
   const products = await applyStoreTimeout(billing.getProducts());

@@ -11,6 +11,11 @@ export const selectUtcToday = (state: RootState) => toUtcDate(selectNow(state));
 export const selectEntitlement = (state: RootState) =>
   getEntitlement(state.entitlement, selectNow(state));
 
+/** Verification is overdue only because the store has not been asked since. */
+export const selectIsAwaitingStore = (state: RootState) =>
+  selectEntitlement(state).needsVerification &&
+  state.device.storeCheckedAt <= state.entitlement.verifiedAt;
+
 const selectPlace = ({ places }: RootState, placeId: number | null) =>
   places.items.find(({ id }) => id === placeId) ?? places.items[0];
 

@@ -1,6 +1,6 @@
 import type { Level } from '@tidemark/core';
 
-export interface LevelColors {
+interface LevelColors {
   text: string;
   fill: string;
   /** Stripes and lines. */

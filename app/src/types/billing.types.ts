@@ -2,7 +2,7 @@ import type { Unsubscribe } from './device.types';
 
 export type Plan = 'yearly' | 'lifetime';
 
-export interface Product {
+interface Product {
   plan: Plan;
   /** Formatted by the store in the buyer's currency. */
   price: string;

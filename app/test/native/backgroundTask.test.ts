@@ -74,6 +74,20 @@ describe.each(['android', 'ios'])('with no screen mounted on %s', os => {
     expect(listNotifications('alert.flu')).toHaveLength(1);
   });
 
+  test('a store that never answers neither delays nor repeats the alert', async () => {
+    const { phone, listNotifications } = await createPhoneAfterRise();
+    jest
+      .spyOn(phone.billing, 'getEntitlement')
+      .mockReturnValueOnce(new Promise(() => {}));
+    void runTaskInNewProcess(phone);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listNotifications('alert.flu')).toHaveLength(1);
+
+    await runTaskInNewProcess(phone);
+
+    expect(listNotifications('alert.flu')).toHaveLength(1);
+  });
+
   test('the task updates the widget', async () => {
     const { phone } = await createPhoneAfterRise();
     await runTaskInNewProcess(phone);

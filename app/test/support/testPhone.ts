@@ -51,6 +51,21 @@ const createTestDevice = phone => ({
   logError: jest.fn(),
 });
 
+/** A replaced process still has timers, which must no longer write. */
+const bindToProcess = (device, isRunning) => ({
+  ...device,
+  storage: {
+    getItem: key => device.storage.getItem(key),
+    setItem: async (key, value) =>
+      isRunning() && device.storage.setItem(key, value),
+    removeItem: async key => isRunning() && device.storage.removeItem(key),
+  },
+  widget: {
+    publish: async timeline => isRunning() && device.widget.publish(timeline),
+    clear: async () => isRunning() && device.widget.clear(),
+  },
+});
+
 /** A phone with a fresh install. Its storage and clock outlive each launch. */
 export const createTestPhone = (scoresByRegion = {}) => {
   const phone = {
@@ -77,14 +92,15 @@ export const createTestPhone = (scoresByRegion = {}) => {
         billing: { scripted: () => phone.billing },
       };
       phone.feed.disconnectListeners();
-      phone.runtime = createRuntime(
+      const runtime = createRuntime(
         selectServices(
           { feed: 'fixed', push: 'recording', billing: 'scripted' },
           factories,
-          phone.device,
+          bindToProcess(phone.device, () => phone.runtime === runtime),
         ),
       );
-      return phone.runtime;
+      phone.runtime = runtime;
+      return runtime;
     },
     advanceDays: dayCount => {
       phone.time += dayCount * DAY_MS;

@@ -4,6 +4,7 @@ import { PurchaseOptions } from '../../components/billing/PurchaseOptions';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
+import { LoadStatus } from '../../components/common/LoadStatus';
 import { Notice } from '../../components/common/Notice';
 import { TextButton } from '../../components/common/TextButton';
 import { HeroLayout } from '../../components/navigation/HeroLayout';
@@ -11,7 +12,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { listAvailablePlans } from '../../domain/entitlement';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useEntitlement } from '../../hooks/usePurchases';
+import { useEntitlement, useIsAwaitingStore } from '../../hooks/usePurchases';
 import { useRefresh } from '../../hooks/useRefresh';
 import { layout } from '../../theme/layout';
 
@@ -49,7 +50,11 @@ const BenefitList = () => {
 export const PaywallScreen = () => {
   const { t } = useLocale();
   const { state, needsVerification } = useEntitlement();
+  const isAwaitingStore = useIsAwaitingStore();
   const openTab = useOpenTab();
+  if (isAwaitingStore) {
+    return <LoadStatus />;
+  }
   const salesTitle = t(
     state === 'lapsed' ? 'billing.lapsedTitle' : 'billing.trialEndedTitle',
   );

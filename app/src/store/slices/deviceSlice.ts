@@ -7,12 +7,15 @@ interface DeviceState {
   /** Null until the OS has been asked. */
   permission: NotificationPermission | null;
   hasSaveError: boolean;
+  /** When the last finished request for the entitlement began, in epoch ms. */
+  storeCheckedAt: number;
 }
 
 const initialState: DeviceState = {
   time: 0,
   permission: null,
   hasSaveError: false,
+  storeCheckedAt: 0,
 };
 
 export const deviceSlice = createSlice({

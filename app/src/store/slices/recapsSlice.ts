@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { WeeklyRecap } from '../../domain/recap';
 import { removePlace, updatePlace } from './placesSlice';
 
-export interface StoredRecap extends WeeklyRecap {
+interface StoredRecap extends WeeklyRecap {
   placeId: number;
   isRead: boolean;
 }
