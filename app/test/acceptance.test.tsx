@@ -122,7 +122,7 @@ describe('acceptance check', () => {
     });
     await launchApp(phone);
 
-    await pressControl('tab', 'Settings');
+    await pressControl('button', 'Settings');
     await pressControl('button', 'Delete all local data');
     await pressControl('button', 'Delete');
 

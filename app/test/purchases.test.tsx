@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, StatusBar } from 'react-native';
 import { selectEntitlement } from '../src/store/selectors';
 import { launchApp, pressControl, runAndSettle } from './support/launchApp';
 import { START_TIME } from './support/snapshots';
@@ -18,10 +19,7 @@ describe('paywall', () => {
   ])('leaves Settings open in state %s', async (state, expectedStatus) => {
     const phone = await createOnboardedPhone({ state });
     await launchApp(phone);
-    await pressControl(
-      getEntitlement(phone).isLocked ? 'button' : 'tab',
-      'Settings',
-    );
+    await pressControl('button', 'Settings');
     expect(screen.getByText(expectedStatus)).toBeVisible();
   });
 
@@ -60,6 +58,27 @@ describe('paywall', () => {
     expect(queryFluCard()).toBeNull();
   });
 
+  it('has VoiceOver speak the outcome of a purchase', async () => {
+    const phone = await createOnboardedPhone({ state: 'trialExpired' });
+    await launchApp(phone);
+    await pressControl('button', 'Restore purchase');
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith(expect.stringContaining('no active purchase'), {
+      queue: true,
+    });
+  });
+
+  it('leaves the status bar readable when the trial ends on Settings', async () => {
+    const phone = await createOnboardedPhone({ state: 'trial' });
+    await launchApp(phone);
+    await pressControl('button', 'Settings');
+    await runAndSettle(() => phone.syncAfterDays(8));
+    expect(
+      screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.barStyle),
+    ).toEqual(['dark-content']);
+  });
+
   it('unlocks when a pending purchase completes later', async () => {
     const phone = await createOnboardedPhone({ state: 'trialExpired' });
     await launchApp(phone);
@@ -74,6 +93,20 @@ describe('paywall', () => {
     await launchApp(phone);
     expect(screen.getByText('Connect to confirm your purchase')).toBeVisible();
     expect(screen.queryByText(/Lifetime|prices/)).toBeNull();
+  });
+
+  it('does not ask to connect while the first check in 15 days is running', async () => {
+    const phone = await createOnboardedPhone({ state: 'lifetime' });
+    const readPurchase = phone.billing.getEntitlement;
+    phone.billing.getEntitlement = () =>
+      new Promise(resolve => setTimeout(resolve, 3000)).then(readPurchase);
+    phone.advanceDays(15);
+    await launchApp(phone);
+    expect(screen.queryByText('Connect to confirm your purchase')).toBeNull();
+
+    await runAndSettle(() => {}, 3000);
+
+    expect(queryFluCard()).toBeVisible();
   });
 
   it("does not appear when a lifetime owner's store answers empty once", async () => {

@@ -38,16 +38,16 @@ describe('phone storage, version 1', () => {
   );
 
   it.each([
-    ['button', /^Mum, Flu, High, 55/, /Cases: 196/],
-    ['button', 'Alerts, with new ones', /The personal level rose to High/],
-    ['tab', 'Recap', /Flu rose to Moderate/],
-    ['tab', 'Outbreaks', 'Test report'],
-    ['tab', 'Settings', 'Yearly plan'],
+    [/^Mum, Flu, High, 55/, /Cases: 196/],
+    ['Alerts, with new ones', /The personal level rose to High/],
+    ['Recap', /Flu rose to Moderate/],
+    ['Outbreaks', 'Test report'],
+    ['Settings', 'Yearly plan'],
   ])(
-    'shows the stored data behind the %s %s',
-    async (role, name, expectedText) => {
+    'shows the stored data behind the button %s',
+    async (name, expectedText) => {
       await launchOffline(storageV1);
-      await pressControl(role, name);
+      await pressControl('button', name);
       expect(screen.getByText(expectedText)).toBeVisible();
     },
   );

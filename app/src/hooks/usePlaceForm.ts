@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import { placeSchema } from '../domain/formSchemas';
@@ -18,6 +19,8 @@ export type PlaceForm = ReturnType<typeof usePlaceForm>;
 export const usePlaceForm = (place: Place | undefined) => {
   const { t } = useLocale();
   const { addPlace, updatePlace } = usePlaces();
+  // A notification tap can change the active place while the form is open.
+  const [placeId] = useState(place?.id);
   const { control, handleSubmit, formState } = useForm<PlaceDraft>({
     resolver: yupResolver(placeSchema),
     mode: 'onChange',
@@ -32,10 +35,10 @@ export const usePlaceForm = (place: Place | undefined) => {
   const { closeForm, discardPrompt } = useUnsavedChanges(isDirty);
 
   const save = handleSubmit(draft => {
-    if (place) {
-      updatePlace(place.id, draft);
-    } else {
+    if (placeId === undefined) {
       addPlace(draft);
+    } else {
+      updatePlace(placeId, draft);
     }
     Toast.show({ text1: t('common.saved') });
     closeForm();

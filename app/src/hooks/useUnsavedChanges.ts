@@ -13,9 +13,13 @@ export const useUnsavedChanges = (isDirty: boolean) => {
   );
   const [isClosing, setIsClosing] = useState(false);
 
-  usePreventRemove(isDirty && !isClosing, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(isDirty && !isClosing, ({ data }) => {
+    // A deep link's reset is dropped without asking: a sheet may be open, and
+    // iOS cannot present a second modal from the same screen.
+    if (data.action.type !== 'RESET') {
+      setBlockedAction(data.action);
+    }
+  });
   useEffect(() => {
     if (isClosing) {
       navigation.goBack();

@@ -49,6 +49,7 @@ export const PurchaseOptions = ({ plans }: { plans: Plan[] }) => {
       )}
       {outcome && (
         <Notice
+          isAnnounced
           icon="info-outline"
           tone={outcome === 'failed' ? 'warning' : 'info'}
           text={t(`billing.outcome.${outcome}`)}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
@@ -11,6 +12,8 @@ interface NoticeProps {
   text: string;
   tone?: keyof typeof TONE_FILLS;
   action?: { label: string; onPress(): void };
+  /** Set for the result of an action, which a screen reader speaks at once. */
+  isAnnounced?: boolean;
 }
 
 const TONE_FILLS = {
@@ -24,8 +27,10 @@ export const Notice = ({
   text,
   tone = 'neutral',
   action,
+  isAnnounced = false,
 }: NoticeProps) => {
   const palette = usePalette();
+  useAnnouncement(isAnnounced ? text : undefined);
   return (
     <View
       aria-live="polite"

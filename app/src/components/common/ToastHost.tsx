@@ -10,7 +10,7 @@ const TOAST_CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && text1 ? (
       <View style={styles.toast}>
-        <Notice icon="check-circle" tone="info" text={text1} />
+        <Notice isAnnounced icon="check-circle" tone="info" text={text1} />
       </View>
     ) : null,
 };

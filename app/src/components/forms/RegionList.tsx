@@ -14,7 +14,6 @@ export const RegionList = (listProps: FlatListProps<RegionOption>) => {
     ...CARD_LIST_PROPS,
     initialNumToRender: 8,
     maxToRenderPerBatch: 6,
-
     ...listProps,
   };
   return (

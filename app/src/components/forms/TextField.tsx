@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../theme/layout';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/metrics';
 import { textStyles } from '../../theme/textStyles';
@@ -22,6 +23,7 @@ export const TextField = ({
 }: TextFieldProps) => {
   const palette = usePalette();
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={layout.tightStack}>
       <AppText variant="bodyStrong" color="textMuted">
@@ -31,6 +33,7 @@ export const TextField = ({
         <TextInput
           {...inputProps}
           aria-label={label}
+          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           style={[
             textStyles.body,
             styles.input,
@@ -49,13 +52,15 @@ export const TextField = ({
         )}
       </View>
       {message && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="secondary"
-          color={error ? 'danger' : 'textMuted'}
-        >
-          {message}
-        </AppText>
+        <View aria-live="polite">
+          <AppText
+            role={error ? 'alert' : undefined}
+            variant="secondary"
+            color={error ? 'danger' : 'textMuted'}
+          >
+            {message}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -64,6 +69,8 @@ export const TextField = ({
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: {
+    // On iOS a line height moves a single line off centre and lets it wrap.
+    lineHeight: undefined,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -38,6 +38,7 @@ export const BaseModal = ({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[
           layout.fill,
           { justifyContent, backgroundColor: palette.scrim },

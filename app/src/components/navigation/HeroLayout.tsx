@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -14,7 +15,7 @@ import { Logo } from '../common/Logo';
 import { Footer } from './Footer';
 import { ScrollPage } from './ScrollPage';
 
-export interface HeroLayoutProps extends PropsWithChildren {
+interface HeroLayoutProps extends PropsWithChildren {
   /** Without it the hero shrinks to a strip, which leaves room for a form. */
   hero?: { title: string; subtitle: string };
   footer?: ReactNode;
@@ -30,6 +31,7 @@ export const HeroLayout = ({
 }: HeroLayoutProps) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const heroView = (
     <View style={{ backgroundColor: palette.hero }}>
       {hero && (
@@ -61,7 +63,8 @@ export const HeroLayout = ({
       behavior="padding"
       style={[layout.fill, { backgroundColor: palette.surface }]}
     >
-      <StatusBar barStyle="light-content" />
+      {/* The last StatusBar mounted wins, and the paywall can mount under Settings. */}
+      {isFocused && <StatusBar barStyle="light-content" />}
       <View style={{ height: insets.top, backgroundColor: palette.hero }} />
       {isList ? (
         <View style={layout.fill}>

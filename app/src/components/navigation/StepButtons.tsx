@@ -9,17 +9,24 @@ interface StepButtonsProps {
   isNextDisabled?: boolean;
 }
 
-export const StepButtons = ({ onNext, isNextDisabled }: StepButtonsProps) => {
+export const StepBackButton = () => {
   const { t } = useLocale();
   const navigation = useNavigation();
   return (
+    <Button
+      variant="outlined"
+      label={t('common.back')}
+      onPress={navigation.goBack}
+      style={layout.grow}
+    />
+  );
+};
+
+export const StepButtons = ({ onNext, isNextDisabled }: StepButtonsProps) => {
+  const { t } = useLocale();
+  return (
     <View style={layout.wrapRow}>
-      <Button
-        variant="outlined"
-        label={t('common.back')}
-        onPress={navigation.goBack}
-        style={layout.grow}
-      />
+      <StepBackButton />
       <Button
         label={t('common.next')}
         onPress={onNext}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useLocale } from '../../contexts/LocaleContext';
@@ -15,6 +15,9 @@ const TABS = [
   { name: 'Outbreaks', icon: 'public', labelKey: 'tab.outbreaks' },
   { name: 'Settings', icon: 'settings', labelKey: 'tab.settings' },
 ] as const;
+
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabBar = ({ currentTab }: { currentTab: TabName }) => {
   const { t } = useLocale();
@@ -39,7 +42,7 @@ export const TabBar = ({ currentTab }: { currentTab: TabName }) => {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isCurrent}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(labelKey)}

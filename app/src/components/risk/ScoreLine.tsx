@@ -41,7 +41,8 @@ export const ScoreLine = ({
 };
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // Not flexBasis: Yoga zeroes that of a row's only flexible child, so the row would never wrap.
+  line: { flex: 1, minWidth: 140 },
   score: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconRow } from '../../components/common/IconRow';
 import { HeroLayout } from '../../components/navigation/HeroLayout';
+import { StepBackButton } from '../../components/navigation/StepButtons';
 import { StepHeading } from '../../components/navigation/StepHeading';
 import type { OnboardingValues } from '../../domain/formSchemas';
 import { useLocale } from '../../contexts/LocaleContext';
@@ -16,7 +17,6 @@ import {
 } from '../../hooks/useOnboarding';
 import { useProducts } from '../../hooks/usePurchases';
 import { layout } from '../../theme/layout';
-import type { OnboardingScreenProps } from '../../types/navigation.types';
 
 const TrialTermsCard = () => {
   const { t } = useLocale();
@@ -34,9 +34,7 @@ const TrialTermsCard = () => {
   );
 };
 
-export const PermissionScreen = ({
-  navigation,
-}: OnboardingScreenProps<'Permission'>) => {
+export const PermissionScreen = () => {
   const { t } = useLocale();
   const { handleSubmit } = useFormContext<OnboardingValues>();
   const { requestPermission } = useNotificationPermission();
@@ -64,12 +62,7 @@ export const PermissionScreen = ({
       <View style={layout.grow} />
       <Button label={t('onboarding.allowAlerts')} onPress={handleAllow} />
       <View style={layout.wrapRow}>
-        <Button
-          variant="outlined"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-          style={layout.grow}
-        />
+        <StepBackButton />
         <Button
           variant="outlined"
           label={t('onboarding.skipAlerts')}
