@@ -1,8 +1,9 @@
 import pg from 'pg';
 import { connectDatabase } from '../src/db/database';
 import { migrateDatabase } from '../src/db/migrate';
+import { ensureDatabaseExists } from './ensureDatabase';
 import type { DevMode } from './modes';
-import { dropSchema, ensureDatabaseExists } from './temporaryDatabase';
+import { dropSchema } from './temporaryDatabase';
 
 /** The first of `name`, `name_2`, ... that no running dev server has locked. */
 const lockFreeSchema = async (client: pg.Client, name: string) => {

@@ -177,7 +177,9 @@ export const createSampleSources = (startDate: CalendarDate): Source[] => {
         if (!hasNewRelease(context)) {
           throw new NotModifiedError(input);
         }
-        return series.flatMap(one => listObservations(one, context.today));
+        return series.flatMap(description =>
+          listObservations(description, context.today),
+        );
       },
     };
   });

@@ -42,7 +42,7 @@ const measureScale = (
       ...observation,
       publishedOn: observation.periodEnd,
     }))
-    .sort((a, b) => a.periodEnd.localeCompare(b.periodEnd));
+    .sort((first, second) => first.periodEnd.localeCompare(second.periodEnd));
   const figures = buildFigures({
     sourceId,
     description: { ...description, fallbackScale: undefined },

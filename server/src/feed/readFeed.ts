@@ -10,11 +10,11 @@ import {
 } from '@tidemark/core';
 import type { Kysely } from 'kysely';
 import type { Database } from '../db/database';
+import { groupBy } from '../groupBy';
 import { readSourceStatuses } from '../ingest/sourceStatus';
 import { getRegionNames } from '../regions/regionNames';
 import type { SeriesDescription, Source } from '../sources/source.types';
 import { getCoverage } from './coverage';
-import { groupBy } from '../groupBy';
 import { loadSnapshotHistories, type StoredHistory } from './historyStore';
 import { listSupplyingRegionIds } from './inheritance';
 import { loadLevelChanges } from './levelChanges';

@@ -1,4 +1,5 @@
 import { PATHOGENS, toUtcDate } from '@tidemark/core';
+import { chunk } from 'es-toolkit';
 import { sql, type Kysely } from 'kysely';
 import type { Database } from '../db/database';
 import { loadSeriesHistories } from '../ingest/seriesHistories';
@@ -21,7 +22,9 @@ interface RebuildOptions {
 }
 
 const listRegionIds = (sources: readonly Source[]): Set<string> =>
-  new Set(sources.flatMap(({ series }) => series.map(one => one.regionId)));
+  new Set(
+    sources.flatMap(({ series }) => series.map(({ regionId }) => regionId)),
+  );
 
 const listAffectedRegionIds = ({
   sources,
@@ -87,8 +90,7 @@ export const rebuildFeed = async (
     db,
   );
   const regionIds = listAffectedRegionIds(options);
-  for (let start = 0; start < regionIds.length; start += REGIONS_PER_BATCH) {
-    const batch = regionIds.slice(start, start + REGIONS_PER_BATCH);
+  for (const batch of chunk(regionIds, REGIONS_PER_BATCH)) {
     await rebuildRegions(db, batch, options);
   }
 };

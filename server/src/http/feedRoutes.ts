@@ -1,4 +1,4 @@
-import { type SourceInfo } from '@tidemark/core';
+import type { SourceInfo } from '@tidemark/core';
 import {
   levelChangeSchema,
   outbreakPageSchema,

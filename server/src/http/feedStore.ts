@@ -1,4 +1,5 @@
 import { toUtcDate } from '@tidemark/core';
+import { withTimeout } from 'es-toolkit';
 import { readFeed, type Feed } from '../feed/readFeed';
 import { readSourceStatuses, type SourceStatus } from '../ingest/sourceStatus';
 import { readLevelRises } from '../outbreaks/levelRises';
@@ -60,19 +61,6 @@ const loadState = (
       return { version, feed, reportIndex, statuses };
     });
 
-/** A connection that stops responding would otherwise block every later poll. */
-const rejectOnTimeout = <Result>(
-  promise: Promise<Result>,
-  timeoutMs: number,
-): Promise<Result> =>
-  new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Refresh timed out after ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-
 /**
  * Holds the served data in memory. A failed refresh keeps the last state.
  * `onChange` is called when `getState` or `hasRefreshFailed` changes.
@@ -103,8 +91,9 @@ export const createFeedStore = (
   // Refreshes run in sequence, so that an older state never replaces a newer.
   const refreshState = ({ isForced }: { isForced: boolean }): Promise<void> => {
     const refresh = lastRefresh.then(async () => {
-      const loadedState = await rejectOnTimeout(
-        loadState(options, isForced ? undefined : state),
+      // A connection that stops responding would otherwise block every later poll.
+      const loadedState = await withTimeout(
+        () => loadState(options, isForced ? undefined : state),
         refreshTimeoutMs,
       );
       if (hasFailed) {

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { NewsSource } from '../outbreaks/news.types';
 import type { Source } from '../sources/source.types';
@@ -49,8 +50,9 @@ export const importSources = (
   runWithImportLock(poolContext.db, async db => {
     const context = { ...poolContext, db };
     const reads = await readSources(context, context.sources, options);
-    const updates = reads.filter(read => read.previousState?.stored_release);
-    const firstImports = reads.filter(read => !updates.includes(read));
+    const [updates, firstImports] = partition(reads, read =>
+      Boolean(read.previousState?.stored_release),
+    );
     const results = [
       ...(await commitReads(context, updates)),
       ...(await commitReads(context, firstImports, { isFirstImport: true })),

@@ -1,9 +1,7 @@
 import { toUtcDate } from '@tidemark/core';
 import type { NewsSource } from '../outbreaks/news.types';
-import { storeReports } from '../outbreaks/storeReports';
 import type { ValidatorsByUrl } from '../sources/download/download.types';
 import { DownloadError } from '../sources/download/downloadError';
-import { guardBody } from '../sources/download/guardBody';
 import {
   InvalidReleaseError,
   NotFoundError,
@@ -16,6 +14,7 @@ import type {
   ImportOptions,
   PreparedRelease,
 } from './import.types';
+import { prepareNews } from './prepareNews';
 import {
   ImplausibleReleaseError,
   prepareRelease,
@@ -34,26 +33,7 @@ export type ReadResult =
   | { kind: 'failing'; reason: string; retryAt?: number };
 
 export const READ_TIMEOUT_MS = 10 * 60_000;
-/** A news feed is parsed in memory whole. */
-const MAX_NEWS_BODY_BYTES = 8 * 1024 * 1024;
 const MAX_REASON_LENGTH = 500;
-
-const prepareNews = async (
-  source: NewsSource,
-  { download, droppedRows, reportDroppedRow }: ReleaseContext,
-): Promise<PreparedRelease> => {
-  const items = await source.read({
-    download: async (url, options) =>
-      guardBody(await download(url, options), url, MAX_NEWS_BODY_BYTES),
-    reportDroppedRow,
-  });
-  return {
-    summary: null,
-    droppedRows,
-    store: async (transaction, now) =>
-      (await storeReports(transaction, { source, items, now })).changedCount,
-  };
-};
 
 /** A reason may quote a publisher's bytes, and is shown in a terminal. */
 const sanitizeReason = (text: string): string =>

@@ -181,7 +181,7 @@ test.each([
     'limit of 10000',
   ],
   ['truncated JSON', 'news-who-don', createWhoResponse().slice(0, -2), 'JSON'],
-  ['an error object', 'news-who-don', '{"error":{}}', '"value"'],
+  ['an error object', 'news-who-don', '{"error":{}}', 'at /value'],
 ])('%s is refused with its cause', async (_case, sourceId, body, cause) => {
   const reading = readNews(sourceId, body);
   await expect(reading).rejects.toThrow(InvalidReleaseError);

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@tidemark/core';
+import { chunk } from 'es-toolkit';
 import { sql, type Kysely } from 'kysely';
 import type { Database } from '../db/database';
 import { buildReport } from './buildReport';
@@ -41,11 +42,14 @@ const upsertReports = async (
     .onConflict(conflict =>
       conflict
         .column('id')
-        .doUpdateSet(eb => ({
+        .doUpdateSet(expression => ({
           ...Object.fromEntries(
-            REVISABLE_COLUMNS.map(name => [name, eb.ref(`excluded.${name}`)]),
+            REVISABLE_COLUMNS.map(name => [
+              name,
+              expression.ref(`excluded.${name}`),
+            ]),
           ),
-          revision: eb('outbreak_reports.revision', '+', 1),
+          revision: expression('outbreak_reports.revision', '+', 1),
         }))
         // Of two feeds that list one page, the first keeps it.
         .whereRef('outbreak_reports.source_id', '=', 'excluded.source_id')
@@ -77,8 +81,7 @@ export const storeReports = async (
     .sort((first, second) => first.id.localeCompare(second.id));
 
   let changedCount = 0;
-  for (let start = 0; start < reports.length; start += INSERT_BATCH_SIZE) {
-    const batch = reports.slice(start, start + INSERT_BATCH_SIZE);
+  for (const batch of chunk(reports, INSERT_BATCH_SIZE)) {
     changedCount += await upsertReports(db, batch);
   }
   return { changedCount };

@@ -48,7 +48,7 @@ describe.each(TABLE_LAYOUTS)('$sourceId', layout => {
   it('returns no wrong value from a file cut off at any point', async () => {
     for (let length = 0; length < text.length; length++) {
       const body = text.slice(0, length);
-      // A cut between rows leaves a valid file, and so a smaller sum.
+      // With no earlier week to compare, a cut between rows gives a smaller sum.
       if (isSummed && body.endsWith('\n')) {
         continue;
       }

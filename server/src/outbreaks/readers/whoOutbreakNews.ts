@@ -1,6 +1,5 @@
-import { text } from 'node:stream/consumers';
 import { z } from 'zod';
-import { InvalidReleaseError } from '../../sources/errors';
+import { parseJson } from '../../sources/parsing/body';
 import type { NewsItem, NewsReadContext } from '../news.types';
 import { parseNewsItems, type RawNewsItem } from './newsItems';
 
@@ -24,20 +23,6 @@ const responseSchema = z.object({ value: z.array(itemSchema) });
 const SELECTED_FIELDS = Object.keys(itemSchema.shape).join(',');
 const LIST_URL = `https://www.who.int/api/news/diseaseoutbreaknews?$orderby=PublicationDateAndTime%20desc&$top=50&$select=${SELECTED_FIELDS}`;
 
-const parseResponse = (body: string) => {
-  try {
-    return responseSchema.parse(JSON.parse(body));
-  } catch (cause) {
-    const issue = cause instanceof z.ZodError ? cause.issues[0] : undefined;
-    throw new InvalidReleaseError(
-      issue
-        ? `Unexpected JSON at "${issue.path.join('.')}": ${issue.message}`
-        : 'Body is not complete, valid JSON',
-      { cause },
-    );
-  }
-};
-
 const toRawItem = (item: z.infer<typeof itemSchema>): RawNewsItem => ({
   // DonId is not unique and does not always match the page's slug.
   link: item.ItemDefaultUrl?.startsWith('/')
@@ -52,6 +37,6 @@ export const readWhoOutbreakNews = async ({
   download,
   reportDroppedRow,
 }: NewsReadContext): Promise<NewsItem[]> => {
-  const response = parseResponse(await text(await download(LIST_URL)));
+  const response = await parseJson(await download(LIST_URL), responseSchema);
   return parseNewsItems(response.value.map(toRawItem), reportDroppedRow);
 };

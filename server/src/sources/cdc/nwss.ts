@@ -1,4 +1,5 @@
 import { PATHOGENS, type Pathogen } from '@tidemark/core';
+import { medianBy } from 'es-toolkit';
 import { defineSource, describeSeries } from '../defineSource';
 import { listGroups } from '../parsing/readings';
 import { createLookup, type Row } from '../parsing/row';
@@ -53,12 +54,6 @@ const parseRow = (row: Row) => {
   return value === null ? [] : [{ regionId, metric, periodEnd, value }];
 };
 
-const computeMedian = (values: number[]): number => {
-  const sorted = values.toSorted((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)]! + sorted[Math.ceil(middle)]!) / 2;
-};
-
 export const cdcNwss = defineSource({
   ...describeDataset(DATASET_ID, 'NWSS'),
   id: 'cdc-nwss',
@@ -83,7 +78,7 @@ export const cdcNwss = defineSource({
       .map(group => ({
         ...group[0],
         regionId: 'US',
-        value: computeMedian(group.map(({ value }) => value)),
+        value: medianBy(group, ({ value }) => value),
       }));
     return [...nation, ...states];
   },

@@ -1,4 +1,5 @@
-import { jsonRowsSchema, parseJson, readJsonPages } from '../parsing/jsonPages';
+import { parseJson } from '../parsing/body';
+import { jsonRowsSchema, readJsonPages } from '../parsing/jsonPages';
 import type { RowFormat } from '../parsing/rowCollector';
 import type { ReadContext } from '../source.types';
 

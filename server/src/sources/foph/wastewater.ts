@@ -1,9 +1,9 @@
 import { getWeekEnd, PATHOGENS, type Pathogen } from '@tidemark/core';
+import { meanBy, sumBy } from 'es-toolkit';
 import { defineSource, describeSeries } from '../defineSource';
 import {
   listGroups,
   joinParts,
-  sumBy,
   sumViralTargets,
   type ReadingPart,
 } from '../parsing/readings';
@@ -62,9 +62,8 @@ const parseSample = (row: Row): Sample[] => {
 const averagePlants = (samples: [Sample, ...Sample[]]): ReadingPart => {
   const plants = listGroups(samples, sample => sample.plant).map(
     plantSamples => ({
-      population:
-        sumBy(plantSamples, sample => sample.population) / plantSamples.length,
-      load: sumBy(plantSamples, sample => sample.load) / plantSamples.length,
+      population: meanBy(plantSamples, sample => sample.population),
+      load: meanBy(plantSamples, sample => sample.load),
     }),
   );
   const meanLoad =

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { z } from 'zod';
 import { InvalidReleaseError } from '../errors';
 import { MAX_BUFFERED_BYTES } from './limits';
 
@@ -15,4 +16,21 @@ export const bufferBody = async (body: Readable): Promise<Buffer> => {
     chunks.push(Buffer.from(chunk));
   }
   return Buffer.concat(chunks);
+};
+
+export const parseJson = async <Value>(
+  body: Readable,
+  schema: z.ZodType<Value>,
+): Promise<Value> => {
+  const text = new TextDecoder().decode(await bufferBody(body));
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch (error) {
+    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
+    throw new InvalidReleaseError(
+      issue
+        ? `Unexpected JSON at /${issue.path.join('/')}: ${issue.message}`
+        : `JSON is malformed or cut off: ${error}`,
+    );
+  }
 };

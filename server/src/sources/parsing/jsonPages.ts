@@ -1,8 +1,6 @@
-import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import { InvalidReleaseError } from '../errors';
 import type { ReadContext } from '../source.types';
-import { bufferBody } from './body';
 import { MAX_PAGE_COUNT } from './limits';
 import { createRow } from './row';
 import { createRowCollector, type RowFormat } from './rowCollector';
@@ -13,23 +11,6 @@ interface JsonPage {
   rows: z.infer<typeof jsonRowsSchema>;
   hasNextPage: boolean;
 }
-
-export const parseJson = async <Value>(
-  body: Readable,
-  schema: z.ZodType<Value>,
-): Promise<Value> => {
-  const text = new TextDecoder().decode(await bufferBody(body));
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch (error) {
-    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-    throw new InvalidReleaseError(
-      issue
-        ? `Unexpected JSON at /${issue.path.join('/')}: ${issue.message}`
-        : `JSON is malformed or cut off: ${error}`,
-    );
-  }
-};
 
 /** Reads pages 0, 1, 2… until one has no successor. */
 export const readJsonPages = async <Value>(

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import { groupBy } from '../../groupBy';
 import type { Observation, ReadContext } from '../source.types';
 
@@ -20,11 +21,6 @@ export const computePositivity = (
   value: computePercent(positiveCount, testCount),
   testCount: testCount ?? undefined,
 });
-
-export const sumBy = <Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number,
-): number => items.reduce((sum, item) => sum + getValue(item), 0);
 
 export const listGroups = <Item>(
   items: readonly Item[],
@@ -73,6 +69,6 @@ export const sumViralTargets = (
   const loads = Object.values(loadByTarget).filter(load => load !== null);
   const targetCount = metric === 'flu' ? 2 : 1;
   return {
-    value: loads.length === targetCount ? sumBy(loads, load => load) : null,
+    value: loads.length === targetCount ? sum(loads) : null,
   };
 };

@@ -1,7 +1,8 @@
 import type { Pathogen } from '@tidemark/core';
+import { sumBy } from 'es-toolkit';
 import { GERMAN_STATES } from '../../regions/subregions';
 import { defineSource, describeSeries } from '../defineSource';
-import { listGroups, sumBy, type Reading } from '../parsing/readings';
+import { listGroups, type Reading } from '../parsing/readings';
 import { readTable } from '../parsing/table';
 import { parseIsoWeek } from '../parsing/weeks';
 import type { ReadContext } from '../source.types';

@@ -1,6 +1,7 @@
 import { addWeeks, type CalendarDate } from '@tidemark/core';
+import { sumBy, uniqBy } from 'es-toolkit';
 import { HISTORY_START } from '../defineSource';
-import { computePercent, listGroups, sumBy } from '../parsing/readings';
+import { computePercent, listGroups } from '../parsing/readings';
 import { InvalidRowError, type Row } from '../parsing/row';
 import { readTable } from '../parsing/table';
 import { parseMmwrWeek } from '../parsing/weeks';
@@ -100,9 +101,7 @@ export const readWeeklyTotals = async (
       },
     },
   );
-  const distinctRows = listGroups(rows, row => JSON.stringify(row)).map(
-    ([row]) => row,
-  );
+  const distinctRows = uniqBy(rows, row => JSON.stringify(row));
   const completeRows = removeIncompleteWeek(context, distinctRows);
   return listGroups(completeRows, row => row.periodEnd).map(weekRows => {
     const visitCount = sumVisits(weekRows);

@@ -1,7 +1,8 @@
 import type { CalendarDate, Pathogen } from '@tidemark/core';
 import { z } from 'zod';
 import { defineSource, describeSeries } from '../defineSource';
-import { jsonRowsSchema, parseJson, readJsonPages } from '../parsing/jsonPages';
+import { parseJson } from '../parsing/body';
+import { jsonRowsSchema, readJsonPages } from '../parsing/jsonPages';
 import {
   createWeekStartParser,
   getWeekday,

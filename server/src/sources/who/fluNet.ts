@@ -1,9 +1,9 @@
 import { addWeeks } from '@tidemark/core';
+import { sumBy } from 'es-toolkit';
 import { defineSource, describeSeries, getSeriesKey } from '../defineSource';
 import {
   computePositivity,
   listGroups,
-  sumBy,
   type Reading,
 } from '../parsing/readings';
 import type { Row } from '../parsing/row';
@@ -85,11 +85,15 @@ const selectStream = (
       ({ testCount = 0 }) => Math.min(testCount, SUFFICIENT_TEST_COUNT),
     );
   // Descending order of origin makes "sentinel" win a tie.
-  const byOrigin = series.toSorted((a, b) => b.origin.localeCompare(a.origin));
+  const byOrigin = series.toSorted((first, second) =>
+    second.origin.localeCompare(first.origin),
+  );
   const streams = listGroups(byOrigin, ({ origin }) => origin)
     .map(stream => stream.map(({ reading }) => reading))
     .filter(isPlausible)
-    .sort((a, b) => countRecentTests(b) - countRecentTests(a));
+    .sort(
+      (first, second) => countRecentTests(second) - countRecentTests(first),
+    );
 
   const selected: Reading[] = [];
   for (const stream of streams) {
