@@ -25,7 +25,7 @@ import {
 const TODAY = '2027-01-01';
 const sources = createSources({ includeFluNet: true });
 
-const ignoreDroppedRow = () => {};
+const failOnDroppedRow = (reason: string) => expect.fail(reason);
 
 const readRecordedRows = source =>
   source
@@ -33,7 +33,7 @@ const readRecordedRows = source =>
       download: createRecordedDownload(recordingsDirectory),
       today: TODAY,
       storedPeriodEnds: new Set(),
-      reportDroppedRow: ignoreDroppedRow,
+      reportDroppedRow: failOnDroppedRow,
     })
     .catch(ignoreNotFound);
 
@@ -41,7 +41,7 @@ const listRows = series => series.flatMap(({ observations }) => observations);
 
 /** Reviews one release per recorded week, as if the weeks arrived one by one. */
 const replayWeeklyReleases = (source, fileRows) => {
-  const allSeries = groupIntoSeries(source, fileRows, TODAY, ignoreDroppedRow);
+  const allSeries = groupIntoSeries(source, fileRows, TODAY, failOnDroppedRow);
   const periodEnds = new Set(fileRows.map(row => row.periodEnd));
   let storedSummary = null;
   let storedSeries = [];

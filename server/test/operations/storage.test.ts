@@ -52,6 +52,18 @@ describe('stored observations', () => {
     expect((await fixture.importAt(getReleaseTime(1))).outcome).toBe('stored');
   });
 
+  test('a file that restarts with a new season keeps the stored weeks', async () => {
+    const fixture = await createImportedFixture();
+    fixture.publishCsv(
+      CSV_HEADER +
+        buildCsv(61)
+          .match(/.*,61\n/g)
+          .join(''),
+    );
+    await fixture.importAt(getReleaseTime(1));
+    expect(await fixture.readPoints()).toHaveLength(111);
+  });
+
   test('a restating source is scored from its newest release alone', async () => {
     const fixture = await createImportedFixture({
       source: { restatesHistory: true },

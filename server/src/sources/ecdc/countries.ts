@@ -81,7 +81,11 @@ export const COUNTRIES: Record<string, Country> = {
     summerPause: ['flu', 'rsv', 'covid'],
     rates: ['ili', 'ari'],
   },
-  LU: { official: { ...COUNTS, covid: 'laboratories' }, rates: ['ili', 'ari'] },
+  LU: {
+    official: { ...COUNTS, covid: 'laboratories' },
+    rates: ['ili', 'ari'],
+    rateUnit: 'consultationPercent',
+  },
   LV: { official: HOSPITALS, summerPause: ['flu', 'rsv', 'covid'] },
   MT: { official: LABORATORIES },
   NL: { official: COUNTS, rates: ['ili', 'ari'] },
