@@ -11,6 +11,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     ...PHONE_OPTIONS,
+    // A sheet that fades out returns the focus late, which scrolls the page during the next click.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     launchOptions: getLaunchOptions(),
   },

@@ -116,6 +116,7 @@ export class AppDriver {
     await this.pressButton('region.choose');
     await this.chooseRegion(region);
     await this.pressButton('common.next');
+    await expect(this.page.getByRole('dialog')).toBeHidden();
     await this.fillProfile(profile);
     await this.pressButton('common.save');
     await this.waitForPlace(label);

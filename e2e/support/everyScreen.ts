@@ -151,7 +151,6 @@ const visitLaterWeeks = async (app, inspect) => {
 
 /** Walks a fresh install through every screen and state, calling `inspect(name)` on each. */
 export const visitEveryScreen = async (app, { fontScale = 1 }, inspect) => {
-  await app.page.emulateMedia({ reducedMotion: 'reduce' });
   await app.selectPanelOption('Font scale', fontScale);
   await visitOnboarding(app, inspect);
   await visitRiskScreens(app, inspect);
