@@ -76,7 +76,11 @@ const visitOutbreaks = async (app, inspect) => {
 
 const visitSubscreens = async (app, inspect, namesByKey) => {
   for (const [key, name] of Object.entries(namesByKey)) {
-    await app.pressButton(key);
+    // In Japanese, a later row's name contains the first row's.
+    await app.page
+      .getByRole('button', { name: app.translate(key) })
+      .first()
+      .click();
     await inspect(name);
     await app.goBack();
   }

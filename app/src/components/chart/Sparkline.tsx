@@ -6,7 +6,7 @@ import { buildScoreHistory } from '../../domain/scoreHistory';
 import { Deferred } from '../common/Deferred';
 import { buildLinePath, type ChartScales } from './linePath';
 
-const WIDTH = 88;
+const WIDTH = 76;
 const HEIGHT = 40;
 const DOT_RADIUS = 4;
 

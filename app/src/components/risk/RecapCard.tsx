@@ -1,5 +1,5 @@
 import { PATHOGENS, type Pathogen } from '@tidemark/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { getRecapEnd, type WeeklyRecap } from '../../domain/recap';
 import { useLocale } from '../../contexts/LocaleContext';
 import { formatRecapParagraph } from '../../text/recapText';
@@ -36,7 +36,7 @@ const LevelChangeRow = ({
       }
       style={layout.wrapRow}
     >
-      <AppText variant="bodyStrong" style={styles.pathogen}>
+      <AppText variant="bodyStrong" style={[layout.grow, layout.noShrink]}>
         {names.pathogen}
       </AppText>
       {start !== end && (
@@ -45,12 +45,13 @@ const LevelChangeRow = ({
           <Icon name="arrow-forward" size={16} />
         </>
       )}
-      <LevelBadge level={end} />
+
       {start === end && end !== null && (
         <AppText variant="secondary" color="textMuted">
           {t('recap.noChange')}
         </AppText>
       )}
+      <LevelBadge level={end} />
     </View>
   );
 };
@@ -78,7 +79,3 @@ export const RecapCard = ({
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  pathogen: { minWidth: 56 },
-});
