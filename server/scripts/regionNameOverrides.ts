@@ -4,6 +4,7 @@ export const LOCAL_LANGUAGES: Record<string, string> = { 'CA-QC': 'fr' };
 /** Machine-written, for names that CLDR lacks, misspells or has not updated. */
 export const NAME_OVERRIDES: Record<string, Record<string, string>> = {
   'DE-BW': { ja: 'バーデン＝ヴュルテンベルク州' },
+  'DE-BY': { ja: 'バイエルン州' },
   'DE-HE': { es: 'Hesse' },
   'DE-MV': { ja: 'メクレンブルク＝フォアポンメルン州' },
   'DE-NW': { ja: 'ノルトライン＝ヴェストファーレン州' },

@@ -3,7 +3,7 @@ import { defineSource, describeSeries } from '../../src/sources/defineSource';
 import { readTable } from '../../src/sources/parsing/table';
 import type { Source } from '../../src/sources/source.types';
 
-export const REGION_IDS = ['AT', 'BE', 'DE', 'FR', 'IT'];
+const REGION_IDS = ['AT', 'BE', 'DE', 'FR', 'IT'];
 export const CSV_HEADER = 'region,week,value\n';
 const LAG_DAYS = 4;
 const HISTORY_WEEKS = 110;

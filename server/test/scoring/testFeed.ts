@@ -1,5 +1,6 @@
 import { addDays, INPUT_KINDS } from '@tidemark/core';
 import pino from 'pino';
+import { openOfflineSession } from '../../dev/recordedDownload';
 import { readFeed } from '../../src/feed/readFeed';
 import { importSources } from '../../src/ingest/importSources';
 import { NotFoundError } from '../../src/sources/errors';
@@ -30,7 +31,7 @@ export const runImportAt = (db, sources, now) =>
     newsSources: [],
     clock: () => now,
     logger: pino({ level: 'silent' }),
-    openDownloadSession: () => ({ receivedValidators: {} }),
+    openDownloadSession: openOfflineSession,
   });
 
 /** Scripted sources behind the real import, scoring and database. */
