@@ -26,18 +26,11 @@ export interface AlertBaselines {
   personal: Partial<Record<string, PersonalBaseline>>;
 }
 
-interface AlertChange {
+export interface AlertChange {
   kind: 'regionalRise' | 'regionalDrop' | 'personalRise';
   placeId: number;
   region: PlaceRegion;
   level: Level;
-}
-
-export interface SentAlert {
-  pathogen: Pathogen;
-  /** Epoch ms. */
-  sentAt: number;
-  changes: AlertChange[];
 }
 
 /** A place's risk for a pathogen whose alerts are switched on. */
@@ -215,25 +208,3 @@ const advancePersonalBaseline = (
   // Lowered only by a later week, so that revisions cannot repeat an alert.
   return confirmed.weekEnd > baseline.weekEnd ? present : baseline;
 };
-
-/** Drops what belonged only to a place or region that is no longer followed. */
-export const pruneAlertHistory = (
-  history: SentAlert[],
-  places: Place[],
-): SentAlert[] =>
-  history
-    .map(alert => ({
-      ...alert,
-      changes: alert.changes.flatMap(change => {
-        const regionPlaces = places.filter(
-          ({ region }) => region.id === change.region.id,
-        );
-        const ownPlace = regionPlaces.find(({ id }) => id === change.placeId);
-        const place =
-          change.kind === 'personalRise'
-            ? ownPlace
-            : ownPlace ?? regionPlaces[0];
-        return place ? { ...change, placeId: place.id } : [];
-      }),
-    }))
-    .filter(alert => alert.changes.length > 0);

@@ -1,9 +1,8 @@
 import { PATHOGENS, toUtcDate } from '@tidemark/core';
+import { pruneAlertHistory, type SentAlert } from '../domain/alertHistory';
 import {
   advanceBaselines,
   findChanges,
-  pruneAlertHistory,
-  type SentAlert,
   type WatchedRisk,
 } from '../domain/alerts';
 import { assessRisks } from '../domain/personalRisk';

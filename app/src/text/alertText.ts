@@ -1,4 +1,4 @@
-import type { SentAlert } from '../domain/alerts';
+import type { SentAlert } from '../domain/alertHistory';
 import type { Locale } from '../i18n/locale';
 
 /** Names regions, pathogen and levels only: a lock screen is not private. */

@@ -4,7 +4,7 @@ import { CardList } from '../../components/common/CardList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/navigation/ScreenLayout';
 import { usePalette } from '../../contexts/PaletteContext';
-import type { SentAlert } from '../../domain/alerts';
+import type { SentAlert } from '../../domain/alertHistory';
 import { useAlertHistory } from '../../hooks/useAlertHistory';
 import { useLocale } from '../../contexts/LocaleContext';
 import { usePlaces } from '../../hooks/usePlaces';

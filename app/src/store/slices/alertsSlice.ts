@@ -1,10 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CalendarDate, Pathogen } from '@tidemark/core';
-import {
-  applyPushMessage,
-  type AlertBaselines,
-  type SentAlert,
-} from '../../domain/alerts';
+import type { SentAlert } from '../../domain/alertHistory';
+import { applyPushMessage, type AlertBaselines } from '../../domain/alerts';
 import { toLocalDate } from '../../domain/time';
 import type { PushMessage } from '../../types/push.types';
 
