@@ -28,9 +28,13 @@ export const countDaysBetween = (
   to: CalendarDate,
 ): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** 0 is Sunday. */
+export const getWeekday = (date: CalendarDate): number =>
+  new Date(date).getUTCDay();
+
 /** The Sunday that ends the ISO week containing `date`. */
 export const getWeekEnd = (date: CalendarDate): CalendarDate =>
-  addDays(date, (7 - new Date(date).getUTCDay()) % 7);
+  addDays(date, (7 - getWeekday(date)) % 7);
 
 /** The Sunday of the ISO week that holds most of the 7 days up to `periodEnd`. */
 export const getSnapshotDate = (periodEnd: CalendarDate): CalendarDate =>

@@ -11,4 +11,5 @@ export * from './levels';
 export * from './records';
 export * from './regionId';
 export * from './snapshotWeeks';
+export * from './sourceIds';
 export * from './vocabulary';

@@ -1,10 +1,10 @@
 import {
   addDays,
   buildRecord,
+  listSourceIds,
   PATHOGENS,
   type CalendarDate,
 } from '@tidemark/core';
-import { listSourceIds } from '../src/feed/snapshots';
 import { groupBy } from '../src/groupBy';
 import type { SeriesHistory } from '../src/scoring/history.types';
 import { listFreshInputs } from '../src/scoring/snapshotHistory';

@@ -5,6 +5,7 @@ import {
   computeBaseScore,
   countDaysBetween,
   getFreshInputScores,
+  getWeekday,
   PATHOGENS,
   type CalendarDate,
   type Level,
@@ -150,7 +151,7 @@ export const buildDueRecaps = ({
     day <= lastDay;
     day = addDays(day, 1)
   ) {
-    if (day >= firstDay && new Date(day).getUTCDay() === recapDay) {
+    if (day >= firstDay && getWeekday(day) === recapDay) {
       recaps.push(
         buildRecap(
           place.region.id,

@@ -2,6 +2,7 @@ import {
   addDays,
   type CalendarDate,
   type Language,
+  type Level,
   type LocalizedName,
 } from '@tidemark/core';
 import type { i18n } from 'i18next';
@@ -64,6 +65,8 @@ export const createLocale = (instance: i18n, language: Language) => {
         style: 'percent',
         maximumFractionDigits: 1,
       }),
+    formatLevel: (level: Level | null | undefined) =>
+      t(`level.${level ?? 'noData'}`),
     formatName: (name: LocalizedName) => getLocalizedName(name, language),
     formatPair: (label: string, value: string | number) =>
       t('format.labelValue', { label, value }),

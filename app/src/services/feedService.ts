@@ -1,4 +1,4 @@
-import { listSourceIds } from '../domain/sources';
+import { listSourceIds } from '@tidemark/core';
 import { selectRegionIds } from '../store/selectors';
 import type { ServiceContext } from './context.types';
 
@@ -31,7 +31,7 @@ export const cacheSources = async ({
   );
   const isCached = (sourceId: string) =>
     cachedSources.some(({ id }) => id === sourceId);
-  if (!listSourceIds(snapshots).every(isCached)) {
+  if (!snapshots.flatMap(listSourceIds).every(isCached)) {
     await queryClient.prefetchQuery(queries.sources);
   }
 };

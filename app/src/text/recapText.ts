@@ -6,7 +6,7 @@ const CHANGE_ORDER = ['rose', 'dropped', 'resumed', 'unchanged', 'noData'];
 
 export const formatRecapParagraph = (
   recap: WeeklyRecap,
-  { t, joinSentences }: Locale,
+  { t, formatLevel, joinSentences }: Locale,
 ): string => {
   const { textKey, levelsStart, levelsEnd, params } = recap;
   if (textKey === 'noData') {
@@ -30,7 +30,7 @@ export const formatRecapParagraph = (
     const sentenceKey = change === 'unchanged' ? direction : change;
     sentences.push(
       t(`recap.${pathogen}.${sentenceKey}`, {
-        level: t(`level.${levelsEnd[pathogen] ?? 'noData'}`),
+        level: formatLevel(levelsEnd[pathogen]),
       }),
     );
     if (hasEarlySignal) {

@@ -72,13 +72,13 @@ export const formatSpokenRisk = (
   place: Place,
   locale: Locale,
 ): string => {
-  const { t, joinList } = locale;
+  const { t, formatLevel, joinList } = locale;
   const { current } = risk;
   return joinList(
     [
       formatPlaceName(place, locale),
       t(`pathogen.${risk.pathogen}`),
-      t(`level.${current?.level ?? 'noData'}`),
+      formatLevel(current?.level),
       current ? t('risk.spokenScore', { score: current.score }) : null,
       current?.trend ? t(`trend.${current.trend}`) : null,
       formatRiskCaption(risk, place, locale),

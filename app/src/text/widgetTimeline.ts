@@ -1,6 +1,5 @@
 import {
   addDays,
-  LEVELS,
   MAX_PUBLICATION_AGE_DAYS,
   toUtcDate,
   type RiskSnapshot,
@@ -10,6 +9,7 @@ import {
   getTrialEnd,
   type EntitlementRecord,
 } from '../domain/entitlement';
+import { countFilledBars } from '../domain/levelBars';
 import {
   assessRisks,
   findHighestRisk,
@@ -50,14 +50,14 @@ const buildMessage = (
 const buildRow = (
   { pathogen, current, confirmed }: PersonalRisk,
   isOutOfDate: boolean,
-  { t }: Locale,
+  { t, formatLevel }: Locale,
 ): WidgetRow => {
   const level = isOutOfDate ? confirmed?.level : current?.level;
   return {
     pathogenName: t(`pathogen.${pathogen}`),
-    levelName: t(`level.${level ?? 'noData'}`),
+    levelName: formatLevel(level),
     tone: current?.level ?? 'noData',
-    barCount: level ? LEVELS.indexOf(level) + 1 : 0,
+    barCount: countFilledBars(level),
     trend: current?.trend ?? null,
   };
 };

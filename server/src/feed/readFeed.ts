@@ -1,6 +1,7 @@
 import {
   buildRecord,
   getCountryCode,
+  listSourceIds,
   PATHOGENS,
   toUtcDate,
   type CalendarDate,
@@ -18,7 +19,7 @@ import { getCoverage } from './coverage';
 import { loadSnapshotHistories, type StoredHistory } from './historyStore';
 import { listSupplyingRegionIds } from './inheritance';
 import { loadLevelChanges } from './levelChanges';
-import { buildSnapshots, getUpdatedAt, listSourceIds } from './snapshots';
+import { buildSnapshots, getUpdatedAt } from './snapshots';
 
 /** Both maps have an entry for each of `regions`. */
 export interface Feed {

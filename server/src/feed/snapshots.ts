@@ -1,21 +1,15 @@
 import {
   getLevel,
   HOUR_MS,
+  listSourceIds,
   PATHOGENS,
   type RiskSnapshot,
 } from '@tidemark/core';
 import type { SourceStatus } from '../ingest/sourceStatus';
-import type { SnapshotHistory } from '../scoring/week.types';
 import type { StoredHistory } from './historyStore';
 
 /** Hourly checks would otherwise change every ETag every hour. */
 const UPDATED_AT_STEP_MS = 6 * HOUR_MS;
-
-/** The sources of each input's newest figure. */
-export const listSourceIds = ({ inputs }: SnapshotHistory): string[] =>
-  Object.values(inputs)
-    .flatMap(detail => detail.factors ?? detail)
-    .map(figure => figure.sourceId);
 
 /** When one region's histories were last rebuilt or confirmed by a source. */
 export const getUpdatedAt = (

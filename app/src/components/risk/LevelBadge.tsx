@@ -2,14 +2,15 @@ import { LEVELS, type Level } from '@tidemark/core';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useLocale } from '../../contexts/LocaleContext';
+import { countFilledBars } from '../../domain/levelBars';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 
 /** A word and filled bars, so that a level never depends on colour. Null is "No data". */
 export const LevelBadge = ({ level }: { level: Level | null }) => {
-  const { t } = useLocale();
+  const { formatLevel } = useLocale();
   const colors = usePalette().levels[level ?? 'noData'];
-  const filledBarCount = level ? LEVELS.indexOf(level) + 1 : 0;
+  const filledBarCount = countFilledBars(level);
   return (
     <View style={[styles.badge, { backgroundColor: colors.fill }]}>
       <View style={styles.bars}>
@@ -26,7 +27,7 @@ export const LevelBadge = ({ level }: { level: Level | null }) => {
         ))}
       </View>
       <AppText variant="secondaryStrong" style={{ color: colors.text }}>
-        {t(`level.${level ?? 'noData'}`)}
+        {formatLevel(level)}
       </AppText>
     </View>
   );

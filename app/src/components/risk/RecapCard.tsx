@@ -17,13 +17,13 @@ const LevelChangeRow = ({
   recap: WeeklyRecap;
   pathogen: Pathogen;
 }) => {
-  const { t, joinList } = useLocale();
+  const { t, formatLevel, joinList } = useLocale();
   const start = recap.levelsStart[pathogen];
   const end = recap.levelsEnd[pathogen];
   const names = {
     pathogen: t(`pathogen.${pathogen}`),
-    from: t(`level.${start ?? 'noData'}`),
-    to: t(`level.${end ?? 'noData'}`),
+    from: formatLevel(start),
+    to: formatLevel(end),
   };
   return (
     <View

@@ -2,6 +2,7 @@ import {
   addDays,
   addWeeks,
   getIsoWeekEnd,
+  getWeekday,
   type CalendarDate,
 } from '@tidemark/core';
 import { LRUCache } from 'lru-cache';
@@ -18,9 +19,6 @@ export const THURSDAY = 4;
 export const SATURDAY = 6;
 
 const MAX_CACHED_DATES = 5000;
-
-export const getWeekday = (date: CalendarDate): number =>
-  new Date(date).getUTCDay();
 
 // A file repeats a few hundred labels over up to 200,000 rows.
 const createDateParser = (

@@ -1,7 +1,8 @@
+import { getWeekday } from '@tidemark/core';
 import { GERMAN_STATES } from '../../regions/subregions';
 import { defineSource, describeSeries } from '../defineSource';
 import { readTable } from '../parsing/table';
-import { getWeekday, parseIsoDate, SUNDAY } from '../parsing/weeks';
+import { parseIsoDate, SUNDAY } from '../parsing/weeks';
 import type { ReadContext } from '../source.types';
 import { describeDataset, getFileUrl, parseRegionNumber } from './publisher';
 

@@ -1,9 +1,9 @@
-import { addDays, type CalendarDate } from '@tidemark/core';
+import { addDays, getWeekday, type CalendarDate } from '@tidemark/core';
 import { calendarDateSchema } from '@tidemark/core/schemas';
 import { z } from 'zod';
 import { ignoreNotFound } from '../errors';
 import { parseJson } from '../parsing/body';
-import { getWeekday, THURSDAY } from '../parsing/weeks';
+import { THURSDAY } from '../parsing/weeks';
 import type { ReadContext } from '../source.types';
 import { getFileUrl } from './publisher';
 

@@ -1,11 +1,10 @@
-import type { CalendarDate, Pathogen } from '@tidemark/core';
+import { getWeekday, type CalendarDate, type Pathogen } from '@tidemark/core';
 import { z } from 'zod';
 import { defineSource, describeSeries } from '../defineSource';
 import { parseJson } from '../parsing/body';
 import { jsonRowsSchema, readJsonPages } from '../parsing/jsonPages';
 import {
   createWeekStartParser,
-  getWeekday,
   MONDAY,
   parseIsoDate,
   SUNDAY,
