@@ -3,8 +3,12 @@ import pg from 'pg';
 import type { ObservationTables } from './migrations/001-observations';
 import type { FeedTables } from './migrations/002-feed';
 import type { OutbreakTables } from './migrations/003-outbreaks';
+import type { ScaleVersionTables } from './migrations/004-scale-version';
 
-export type Database = ObservationTables & FeedTables & OutbreakTables;
+export type Database = ObservationTables &
+  FeedTables &
+  OutbreakTables &
+  ScaleVersionTables;
 
 export interface DatabaseAddress {
   url: string;

@@ -3,11 +3,13 @@ import type { Database } from './database';
 import * as observations from './migrations/001-observations';
 import * as feed from './migrations/002-feed';
 import * as outbreaks from './migrations/003-outbreaks';
+import * as scaleVersion from './migrations/004-scale-version';
 
 const MIGRATIONS = {
   '001-observations': observations,
   '002-feed': feed,
   '003-outbreaks': outbreaks,
+  '004-scale-version': scaleVersion,
 };
 
 /**

@@ -32,6 +32,8 @@ export const loadSnapshotHistories = async (
     weeks: row.weeks.map(decodeWeek),
     inputs: row.inputs,
     announcedLevel: row.announced_level,
+    scaleVersion: row.scale_version,
+    scaleChange: row.scale_change,
     builtAt: row.built_at.getTime(),
   }));
 };
@@ -49,6 +51,8 @@ export const storeUpdates = async (
     weeks: JSON.stringify(history.weeks.map(encodeWeek)),
     inputs: JSON.stringify(history.inputs),
     announced_level: history.announcedLevel,
+    scale_version: history.scaleVersion,
+    scale_change: history.scaleChange && JSON.stringify(history.scaleChange),
     built_at: new Date(now),
   }));
   const changeRows = updates.flatMap(({ regionId, pathogen, change }) =>

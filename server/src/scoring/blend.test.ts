@@ -86,7 +86,8 @@ describe('early signal', () => {
       true,
     ],
     ['climbed once', [16, 16, 16, 24], [5, 5, 8, 12], false],
-    ['climbed below 15', [1, 2, 8, 14], [5, 5, 8, 12], false],
+    ['climbed twice, first to 12', [1, 2, 12, 18], [5, 5, 8, 12], true],
+    ['climbed twice, first to 11', [1, 2, 11, 18], [5, 5, 8, 12], false],
     ['climbed soon after a wave', [5, 8, 16, 24], [30, 20, 8, 12], false],
     [
       'climbed while official had a gap',

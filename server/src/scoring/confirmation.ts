@@ -9,9 +9,11 @@ import {
   type HysteresisState,
   type InputKind,
 } from '@tidemark/core';
+import { isWithinScaleChange } from './scaleChange';
 import type {
   Confirmation,
   ConfirmedWeek,
+  ScaleChange,
   UnconfirmedWeek,
 } from './week.types';
 
@@ -21,11 +23,14 @@ const PLAUSIBLE_WEEKLY_RISE = 25;
 /**
  * The score between `baseScore` and `imputedScore` that is nearest to no change,
  * so that a level moves only if it does so with and without the expired inputs.
+ * A week that `scaleChange` explains may also keep the latest score.
  */
 const getConfirmationScore = (
-  { blend: { baseScore }, imputedScore }: UnconfirmedWeek,
+  week: UnconfirmedWeek,
   latest: Confirmation | undefined,
+  scaleChange: ScaleChange | null,
 ): number => {
+  const { baseScore } = week.blend;
   if (!latest) {
     return baseScore;
   }
@@ -33,8 +38,12 @@ const getConfirmationScore = (
     latest.score,
     LEVEL_MIN_SCORES[latest.confirmedLevel],
   );
-  const minScore = Math.min(baseScore, imputedScore);
-  const maxScore = Math.max(baseScore, imputedScore);
+  const scores = [baseScore, week.imputedScore];
+  if (isWithinScaleChange(week, scaleChange)) {
+    scores.push(latest.score);
+  }
+  const minScore = Math.min(...scores);
+  const maxScore = Math.max(...scores);
   return Math.min(maxScore, Math.max(minScore, unchangedScore));
 };
 
@@ -102,8 +111,18 @@ const confirmWeek = (
   week: UnconfirmedWeek,
   previous: Confirmation | undefined,
   stored: Confirmation | undefined,
+  scaleChange: ScaleChange | null,
 ): Confirmation => {
-  const score = getConfirmationScore(week, stored ?? previous);
+  const isOnlyRescaled =
+    stored &&
+    isWithinScaleChange(week, scaleChange) &&
+    INPUT_KINDS.every(
+      kind => week.carriedWeekCounts[kind] === stored.carriedWeekCounts[kind],
+    );
+  if (isOnlyRescaled) {
+    return stored;
+  }
+  const score = getConfirmationScore(week, stored ?? previous, scaleChange);
   const state = getNextState(week, score, previous, stored);
   return {
     date: week.blend.date,
@@ -121,6 +140,7 @@ const confirmWeek = (
 export const confirmWeeks = (
   weeks: readonly UnconfirmedWeek[],
   storedWeeks: readonly ConfirmedWeek[],
+  scaleChange: ScaleChange | null,
 ): ConfirmedWeek[] => {
   const storedByDate = new Map(
     storedWeeks.map(({ confirmation }) => [confirmation.date, confirmation]),
@@ -132,7 +152,7 @@ export const confirmWeeks = (
     previous =
       stored && stored !== newestStored
         ? stored
-        : confirmWeek(week, previous, stored);
+        : confirmWeek(week, previous, stored, scaleChange);
     return { blend: week.blend, confirmation: previous };
   });
 };

@@ -2,7 +2,7 @@ import { LEVEL_MIN_SCORES } from '@tidemark/core';
 import type { InputFigures, InputSeries, ScoredFigure } from './figure.types';
 import { MIN_TREND_CHANGE } from './trend';
 
-const MIN_WASTEWATER_SCORE = 15;
+const MIN_WASTEWATER_SCORE = 12;
 const OFFICIAL_WEEKS_BACK = [0, 1, 2, 3];
 
 const isClimbing = (scored: ScoredFigure | undefined): boolean =>

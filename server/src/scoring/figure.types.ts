@@ -29,9 +29,17 @@ export interface Scale {
   hi: number;
 }
 
+/** Where each level starts, with the usual low at 0 and the usual high at 1. */
+export interface LevelThresholds {
+  moderate: number;
+  high: number;
+  veryHigh: number;
+}
+
 export interface ScoredFigure {
   figure: Figure;
   scale: Scale;
+  thresholds: LevelThresholds;
   score: number;
   /** Points gained in two weeks on this week's scale; null with no earlier figure. */
   change: number | null;

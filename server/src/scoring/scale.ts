@@ -1,15 +1,17 @@
 import { MAX_SCORE, type Unit } from '@tidemark/core';
 import type { SeriesDescription } from '../sources/source.types';
-import {
-  getCalibration,
-  type Calibration,
-  type LevelThresholds,
-} from './calibration';
-import type { Figure, Scale, ScoredFigure, ScoredSeries } from './figure.types';
+import { getCalibration, type Calibration } from './calibration';
+import type {
+  Figure,
+  LevelThresholds,
+  Scale,
+  ScoredFigure,
+  ScoredSeries,
+} from './figure.types';
+import { adjustForSharpPeak } from './sharpPeak';
 
 const MIN_WINDOW_SPAN_WEEKS = 52;
 const MIN_WINDOW_VALUES = 26;
-const LO_QUANTILE = 0.1;
 const CHANGE_WEEKS = 2;
 
 /** With a lower `hi`, chance alone moves a count across levels. */
@@ -35,11 +37,14 @@ const computeUncappedScore = (
     : 50 + (25 * (position - high)) / (veryHigh - high);
 };
 
-const getQuantile = (sorted: readonly number[], quantile: number): number => {
-  const rank = quantile * (sorted.length - 1);
-  const below = sorted[Math.floor(rank)]!;
-  const above = sorted[Math.ceil(rank)]!;
-  return below + (above - below) * (rank % 1);
+/** From 0 to 100, with one decimal. */
+export const computeScore = (
+  value: number,
+  scale: Scale,
+  thresholds: LevelThresholds,
+): number => {
+  const uncappedScore = computeUncappedScore(value, scale, thresholds);
+  return Math.round(Math.min(MAX_SCORE, uncappedScore) * 10) / 10;
 };
 
 const insertSorted = (sorted: number[], value: number): void => {
@@ -50,22 +55,29 @@ const insertSorted = (sorted: number[], value: number): void => {
   sorted[index] = value;
 };
 
-const getScale = (
-  description: SeriesDescription,
-  { hiQuantile }: Calibration,
+const isUsableScale = ({ lo, hi }: Scale, unit: Unit): boolean =>
+  hi > lo && hi >= (COUNT_UNITS.includes(unit) ? MIN_COUNT_HI : 0);
+
+/** A window that is too short gives the fallback scale, if there is one. */
+const calibrateWindow = (
+  { fallbackScale }: SeriesDescription,
+  { computeLo, computeHi, thresholds, adjustsForSharpPeak }: Calibration,
   sortedWindow: readonly number[],
-  windowSpanWeeks: number,
-): Scale | undefined => {
-  const scale =
-    sortedWindow.length >= MIN_WINDOW_VALUES &&
-    windowSpanWeeks >= MIN_WINDOW_SPAN_WEEKS
-      ? {
-          lo: getQuantile(sortedWindow, LO_QUANTILE),
-          hi: getQuantile(sortedWindow, hiQuantile),
-        }
-      : description.fallbackScale;
-  const minHi = COUNT_UNITS.includes(description.unit) ? MIN_COUNT_HI : 0;
-  return scale && scale.hi > scale.lo && scale.hi >= minHi ? scale : undefined;
+  spanWeeks: number,
+): Pick<ScoredFigure, 'scale' | 'thresholds'> | undefined => {
+  if (
+    sortedWindow.length < MIN_WINDOW_VALUES ||
+    spanWeeks < MIN_WINDOW_SPAN_WEEKS
+  ) {
+    return fallbackScale && { scale: fallbackScale, thresholds };
+  }
+  const scale = { lo: computeLo(sortedWindow), hi: computeHi(sortedWindow) };
+  return {
+    scale,
+    thresholds: adjustsForSharpPeak
+      ? adjustForSharpPeak(thresholds, scale, sortedWindow)
+      : thresholds,
+  };
 };
 
 /** Scores each of one series' ascending `figures` against the weeks before it. */
@@ -76,30 +88,35 @@ export const scoreFigures = (figures: readonly Figure[]): ScoredSeries => {
     return scored;
   }
   const calibration = getCalibration(description);
-  const { windowWeeks, thresholds } = calibration;
   const valuesByWeek = new Map<number, number>();
   const sortedWindow: number[] = [];
   let oldestIndex = 0;
   for (const figure of figures) {
     const { weekIndex, value } = figure;
     let oldest = figures[oldestIndex]!;
-    while (weekIndex - oldest.weekIndex > windowWeeks) {
+    while (weekIndex - oldest.weekIndex > calibration.windowWeeks) {
       sortedWindow.splice(sortedWindow.indexOf(oldest.value), 1);
       oldest = figures[++oldestIndex]!;
     }
     const spanWeeks = weekIndex - oldest.weekIndex;
-    const scale = getScale(description, calibration, sortedWindow, spanWeeks);
-    if (scale) {
-      const uncappedScore = computeUncappedScore(value, scale, thresholds);
+    const calibrated = calibrateWindow(
+      description,
+      calibration,
+      sortedWindow,
+      spanWeeks,
+    );
+    if (calibrated && isUsableScale(calibrated.scale, description.unit)) {
+      const { scale, thresholds } = calibrated;
       const earlierValue = valuesByWeek.get(weekIndex - CHANGE_WEEKS);
       scored.set(weekIndex, {
         figure,
         scale,
-        score: Math.round(Math.min(MAX_SCORE, uncappedScore) * 10) / 10,
+        thresholds,
+        score: computeScore(value, scale, thresholds),
         change:
           earlierValue === undefined
             ? null
-            : uncappedScore -
+            : computeUncappedScore(value, scale, thresholds) -
               computeUncappedScore(earlierValue, scale, thresholds),
       });
     }

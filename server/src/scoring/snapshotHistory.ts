@@ -7,9 +7,11 @@ import {
   type LevelChange,
 } from '@tidemark/core';
 import { blendWeek } from './blend';
+import { SCALE_VERSION } from './calibration';
 import { confirmWeeks } from './confirmation';
 import type { InputCandidates } from './figure.types';
 import { describeInputs } from './inputDetails';
+import { findScaleChange, isWithinScaleChange } from './scaleChange';
 import { selectInputs } from './selection';
 import type { SnapshotHistory } from './week.types';
 import { getWeekIndex } from './weekIndex';
@@ -64,13 +66,12 @@ export const updateSnapshotHistory = (
   const weekIndexes = [
     ...new Set(INPUT_KINDS.flatMap(kind => [...inputs[kind].keys()])),
   ].sort((first, second) => first - second);
-  const weeks = confirmWeeks(
-    weekIndexes
-      .slice(-MAX_SNAPSHOT_WEEKS)
-      .map(weekIndex => blendWeek(inputs, weekIndex))
-      .filter(week => week !== null),
-    stored?.weeks ?? [],
-  );
+  const blendedWeeks = weekIndexes
+    .slice(-MAX_SNAPSHOT_WEEKS)
+    .map(weekIndex => blendWeek(inputs, weekIndex))
+    .filter(week => week !== null);
+  const scaleChange = stored ? findScaleChange(inputs, stored) : null;
+  const weeks = confirmWeeks(blendedWeeks, stored?.weeks ?? [], scaleChange);
   const newest = weeks.at(-1);
   if (!newest) {
     return null;
@@ -80,6 +81,10 @@ export const updateSnapshotHistory = (
     inputs: describeInputs(inputs, getWeekIndex(newest.blend.date)),
     announcedLevel:
       stored?.announcedLevel ?? newest.confirmation.confirmedLevel,
+    scaleVersion: SCALE_VERSION,
+    scaleChange: isWithinScaleChange(blendedWeeks.at(-1)!, scaleChange)
+      ? scaleChange
+      : null,
   };
   const change = findChange(history, today);
   return change

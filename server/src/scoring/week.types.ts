@@ -42,6 +42,12 @@ export interface ConfirmedWeek {
 
 export type InputDetails = NonNullable<RiskSnapshot['inputs']>;
 
+/** The base scores that the same figures had before and after a new scale. */
+export interface ScaleChange {
+  fromScore: number;
+  toScore: number;
+}
+
 /** Everything that is stored for one region and pathogen. */
 export interface SnapshotHistory {
   /** Ascending by date. */
@@ -49,4 +55,8 @@ export interface SnapshotHistory {
   inputs: InputDetails;
   /** The level of the last recorded change, or of the first import. */
   announcedLevel: Level;
+  /** The `SCALE_VERSION` that scored `weeks`. */
+  scaleVersion: number;
+  /** Kept until the newest week's score leaves its range. */
+  scaleChange: ScaleChange | null;
 }
