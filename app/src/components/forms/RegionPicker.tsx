@@ -1,11 +1,5 @@
 import { getCountryCode, type Region } from '@tidemark/core';
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
 import type { PlaceRegion } from '../../domain/place';
@@ -24,7 +18,7 @@ import { LoadStatus } from '../common/LoadStatus';
 import { TextButton } from '../common/TextButton';
 import { RegionList } from './RegionList';
 import { RegionRow } from './RegionRow';
-import { TextField } from './TextField';
+import { SearchField } from './SearchField';
 
 interface RegionPickerProps {
   value: PlaceRegion | undefined;
@@ -42,9 +36,8 @@ export const RegionPicker = ({
   const { t, language, formatName } = useLocale();
   const palette = usePalette();
   const { data: regions, isError, retry } = useRegions();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [country, setCountry] = useState<string | null>(null);
-  const searchText = useDeferredValue(query.trim());
 
   const options = useMemo(
     () => buildRegionOptions(regions ?? [], language),
@@ -60,7 +53,7 @@ export const RegionPicker = ({
   }, [options, country, searchText]);
 
   const handleCountryChange = useCallback((newCountry: string | null) => {
-    setQuery('');
+    setSearchText('');
     setCountry(newCountry);
   }, []);
   const handleSelect = useCallback(
@@ -76,7 +69,7 @@ export const RegionPicker = ({
 
   return (
     <RegionList
-      // A new list starts at the top.
+      // A new list starts at the top, with an empty search field.
       key={country}
       data={visibleOptions}
       extraData={value}
@@ -84,14 +77,7 @@ export const RegionPicker = ({
       ListHeaderComponent={
         <View style={layout.stack}>
           {heading}
-          <TextField
-            label={t('region.search')}
-            icon="search"
-            value={query}
-            onChangeText={setQuery}
-            autoCorrect={false}
-            returnKeyType="search"
-          />
+          <SearchField label={t('region.search')} onSearch={setSearchText} />
           <AppText variant="secondaryStrong">
             {value
               ? t('region.selected', { region: formatName(value.name) })
