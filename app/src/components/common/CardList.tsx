@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 
@@ -7,7 +8,7 @@ const styles = StyleSheet.create({
   footer: { marginTop: SPACING.md },
 });
 
-const Separator = () => <View style={styles.spacer} />;
+const Separator = memo(() => <View style={styles.spacer} />);
 
 /**
  * Separators and not `gap`: a scroll offset inside a gap matches no cell, and
@@ -19,6 +20,9 @@ export const CARD_LIST_PROPS = {
   ListHeaderComponentStyle: styles.spacer,
   ListFooterComponentStyle: styles.footer,
   windowSize: 5,
+  // One card a frame: a batch renders in one task, which blocks taps.
+  maxToRenderPerBatch: 1,
+  updateCellsBatchingPeriod: 16,
   // Keeps the rendered rows when a page is appended.
   strictMode: true,
 };
@@ -27,7 +31,6 @@ export const CardList = <Item,>(props: FlatListProps<Item>) => (
   <FlatList
     tabIndex={0}
     initialNumToRender={5}
-    maxToRenderPerBatch={2}
     {...CARD_LIST_PROPS}
     {...props}
   />

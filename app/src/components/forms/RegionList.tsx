@@ -13,7 +13,7 @@ export const RegionList = (listProps: FlatListProps<RegionOption>) => {
     getItemLayout: undefined,
     ...CARD_LIST_PROPS,
     initialNumToRender: 8,
-    maxToRenderPerBatch: 6,
+    maxToRenderPerBatch: 2,
     ...listProps,
   };
   return (
