@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -26,6 +26,8 @@ export const BaseModal = ({
 }: BaseModalProps) => {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
+  // The tap that closes the modal must not wait for its content to render again.
+  const deferredChildren = useDeferredValue(children);
   return (
     <Modal
       transparent
@@ -51,7 +53,7 @@ export const BaseModal = ({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        {children}
+        {isVisible ? children : deferredChildren}
       </KeyboardAvoidingView>
     </Modal>
   );

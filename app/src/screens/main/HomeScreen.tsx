@@ -1,4 +1,5 @@
-import { useDeferredValue, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { Deferred } from '../../components/common/Deferred';
 import { IconButton } from '../../components/common/IconButton';
@@ -9,6 +10,7 @@ import { FreshnessNotices } from '../../components/risk/FreshnessNotices';
 import { PlacesModal } from '../../components/risk/PlacesModal';
 import { RiskOverview } from '../../components/risk/RiskOverview';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import type { Place } from '../../domain/place';
 import { useHasUnreadAlerts } from '../../hooks/useAlertHistory';
 import { useLocale } from '../../contexts/LocaleContext';
 import { usePlaceRisks } from '../../hooks/usePlaceRisks';
@@ -16,19 +18,26 @@ import { useActivePlace } from '../../hooks/usePlaces';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useShareRisks } from '../../hooks/useShareRisks';
 import { formatPlaceName } from '../../text/riskText';
-import type { MainScreenProps } from '../../types/navigation.types';
+import type {
+  MainNavigation,
+  MainScreenProps,
+} from '../../types/navigation.types';
 
-export const HomeScreen = ({ navigation }: MainScreenProps<'Home'>) => {
+interface HomeContentProps {
+  place: Place;
+  onOpenPlaces(): void;
+}
+
+const HomeContent = memo(({ place, onOpenPlaces }: HomeContentProps) => {
+  const navigation = useNavigation<MainNavigation>();
   const locale = useLocale();
   const { t } = locale;
   const { sync } = useRuntime();
-  const place = useActivePlace();
   const { overview, isError, freshness } = usePlaceRisks(place);
   const deferredOverview = useDeferredValue(overview);
   const hasUnreadAlerts = useHasUnreadAlerts();
   const shareRisks = useShareRisks();
   const refreshProps = useRefresh(sync);
-  const [isPlacesOpen, setIsPlacesOpen] = useState(false);
 
   return (
     <ScreenLayout
@@ -36,7 +45,7 @@ export const HomeScreen = ({ navigation }: MainScreenProps<'Home'>) => {
       title={formatPlaceName(place, locale)}
       titleAction={{
         hint: t('places.switchHint'),
-        onPress: () => setIsPlacesOpen(true),
+        onPress: onOpenPlaces,
       }}
       leading={
         overview && (
@@ -64,6 +73,18 @@ export const HomeScreen = ({ navigation }: MainScreenProps<'Home'>) => {
           <LoadStatus isError={isError} onRetry={sync} />
         )}
       </ScrollPage>
+    </ScreenLayout>
+  );
+});
+
+export const HomeScreen = ({ navigation }: MainScreenProps<'Home'>) => {
+  // Deferred, so that the tap that switches place only closes the sheet.
+  const place = useDeferredValue(useActivePlace());
+  const [isPlacesOpen, setIsPlacesOpen] = useState(false);
+  const openPlaces = useCallback(() => setIsPlacesOpen(true), []);
+  return (
+    <>
+      <HomeContent place={place} onOpenPlaces={openPlaces} />
       <Deferred>
         <PlacesModal
           isVisible={isPlacesOpen}
@@ -71,6 +92,6 @@ export const HomeScreen = ({ navigation }: MainScreenProps<'Home'>) => {
           onAddPlace={() => navigation.navigate('EditPlace', {})}
         />
       </Deferred>
-    </ScreenLayout>
+    </>
   );
 };
