@@ -1,13 +1,21 @@
 import {
+  Children,
   startTransition,
   useEffect,
   useState,
   type PropsWithChildren,
 } from 'react';
 
-/** Mounts `children` in a later, interruptible render, so that its siblings are drawn first. */
+/** Mounts `children` one at a time in later, interruptible renders, so that its siblings are drawn first. */
 export const Deferred = ({ children }: PropsWithChildren) => {
-  const [isMounted, setIsMounted] = useState(false);
-  useEffect(() => startTransition(() => setIsMounted(true)), []);
-  return isMounted ? children : null;
+  const childCount = Children.count(children);
+  const [mountedCount, setMountedCount] = useState(0);
+  useEffect(() => {
+    if (mountedCount < childCount) {
+      startTransition(() => setMountedCount(mountedCount + 1));
+    }
+  }, [childCount, mountedCount]);
+  return Children.map(children, (child, index) =>
+    index < mountedCount ? child : null,
+  );
 };

@@ -53,25 +53,23 @@ export const PathogenDetailScreen = ({
             <ScoreCard risk={risk} place={place} />
             <EarlySignalNotice risks={[risk]} />
             {risk.confirmed && <HistoryCard risk={risk} place={place} />}
-            <Deferred>
-              <InputsCard risk={risk} />
-              {risk.current && (
-                <ProfileEffectCard
-                  place={place}
-                  risk={risk.current}
-                  modifiers={risk.modifiers}
-                  onEditProfile={() => navigation.navigate('EditProfile')}
-                />
-              )}
-              {risk.confirmed && (
-                <SourcesCard
-                  risk={risk}
-                  onOpenMethod={() =>
-                    navigation.navigate('Article', { article: 'method' })
-                  }
-                />
-              )}
-            </Deferred>
+            <InputsCard risk={risk} />
+            {risk.current && (
+              <ProfileEffectCard
+                place={place}
+                risk={risk.current}
+                modifiers={risk.modifiers}
+                onEditProfile={() => navigation.navigate('EditProfile')}
+              />
+            )}
+            {risk.confirmed && (
+              <SourcesCard
+                risk={risk}
+                onOpenMethod={() =>
+                  navigation.navigate('Article', { article: 'method' })
+                }
+              />
+            )}
           </Deferred>
         ) : (
           <LoadStatus isError={isError} onRetry={sync} />
