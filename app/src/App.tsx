@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { lazy } from 'react';
 import { useColorScheme, View } from 'react-native';
 import {
   initialWindowMetrics,
@@ -8,12 +9,11 @@ import {
 import { Provider } from 'react-redux';
 import { Deferred } from './components/common/Deferred';
 import { EmptyState } from './components/common/EmptyState';
-import { ToastHost } from './components/common/ToastHost';
 import { ScrollPage } from './components/navigation/ScrollPage';
 import { ForegroundSync } from './components/system/ForegroundSync';
 import { LocaleProvider, useLocale } from './contexts/LocaleContext';
 import { PaletteContext } from './contexts/PaletteContext';
-import { RuntimeContext } from './contexts/RuntimeContext';
+import { RuntimeContext, useRuntime } from './contexts/RuntimeContext';
 import { usePreferences } from './hooks/usePreferences';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -26,8 +26,26 @@ interface AppProps {
   initialMetrics?: Metrics | null;
 }
 
-const ThemedRoot = () => {
+const ToastHost = lazy(async () => ({
+  default: (await import('./components/common/ToastHost')).ToastHost,
+}));
+
+const LoadFailure = ({ onRetry }: { onRetry(): void }) => {
   const { t } = useLocale();
+  return (
+    <ScrollPage>
+      <EmptyState
+        icon="error-outline"
+        title={t('status.loadFailedTitle')}
+        text={t('status.loadFailedText')}
+        onRetry={onRetry}
+      />
+    </ScrollPage>
+  );
+};
+
+const ThemedRoot = () => {
+  const { i18n } = useRuntime();
   const { status, retry } = useStartup();
   const { theme } = usePreferences();
   const systemScheme = useColorScheme();
@@ -39,23 +57,18 @@ const ThemedRoot = () => {
     <PaletteContext value={palette}>
       <View style={[layout.fill, { backgroundColor: palette.page }]}>
         {status === 'ready' && (
-          <>
+          <LocaleProvider i18n={i18n}>
             <RootNavigator />
             <Deferred>
               <ForegroundSync />
               <ToastHost />
             </Deferred>
-          </>
+          </LocaleProvider>
         )}
         {status === 'failed' && (
-          <ScrollPage>
-            <EmptyState
-              icon="error-outline"
-              title={t('status.loadFailedTitle')}
-              text={t('status.loadFailedText')}
-              onRetry={retry}
-            />
-          </ScrollPage>
+          <LocaleProvider i18n={i18n}>
+            <LoadFailure onRetry={retry} />
+          </LocaleProvider>
         )}
       </View>
     </PaletteContext>
@@ -69,11 +82,9 @@ export const App = ({
   <RuntimeContext value={runtime}>
     <Provider store={runtime.store}>
       <QueryClientProvider client={runtime.queryClient}>
-        <LocaleProvider i18n={runtime.i18n}>
-          <SafeAreaProvider initialMetrics={initialMetrics}>
-            <ThemedRoot />
-          </SafeAreaProvider>
-        </LocaleProvider>
+        <SafeAreaProvider initialMetrics={initialMetrics}>
+          <ThemedRoot />
+        </SafeAreaProvider>
       </QueryClientProvider>
     </Provider>
   </RuntimeContext>

@@ -9,7 +9,7 @@
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
-    <div id="phone"><p class="waiting">Waiting for the dev server…</p></div>
+    <div id="phone"></div>
     <aside id="panel" lang="en" aria-label="Dev panel"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>

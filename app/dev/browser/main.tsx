@@ -24,6 +24,7 @@ const WINDOW_METRICS = {
 /** The dev server listens only once its first import has finished. */
 const waitForSession = (): Promise<DevSession> =>
   fetchDevSession(location.origin).catch(async () => {
+    document.body.classList.add('waiting');
     await new Promise(resolve => window.setTimeout(resolve, SESSION_RETRY_MS));
     return waitForSession();
   });
@@ -50,8 +51,7 @@ const startPreview = (session: DevSession) => {
     ),
   );
   runtime.i18n.on('languageChanged', language => {
-    // Restyles the whole page, so it runs after the tap.
-    window.setTimeout(() => (document.documentElement.lang = language));
+    document.documentElement.lang = language;
   });
   const applyFontScale = () =>
     document.body.style.setProperty(

@@ -29,6 +29,11 @@ body {
   transform: translateZ(0);
 }
 
+/* Only CJK glyphs depend on `lang`, whose change would restyle every element. */
+body:not(:lang(ja), :lang(zh)) {
+  -webkit-locale: 'en';
+}
+
 #phone {
   display: flex;
   flex-direction: column;
@@ -39,7 +44,8 @@ body {
   scrollbar-width: none;
 }
 
-.waiting {
+.waiting #phone:empty::before {
+  content: 'Waiting for the dev server…';
   margin: auto;
   font-family: sans-serif;
 }

@@ -1,20 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Toast from 'react-native-toast-message';
-import { shallowEqual } from 'react-redux';
 import { useRuntime } from '../contexts/RuntimeContext';
 import {
   buyPlan,
   fetchProducts,
   restorePurchase,
 } from '../services/purchaseService';
-import { useRootSelector } from '../store/hooks';
-import { selectEntitlement, selectIsAwaitingStore } from '../store/selectors';
 import type { Plan } from '../types/billing.types';
-
-export const useEntitlement = () =>
-  useRootSelector(selectEntitlement, shallowEqual);
-
-export const useIsAwaitingStore = () => useRootSelector(selectIsAwaitingStore);
 
 export const useProducts = () => {
   const runtime = useRuntime();

@@ -2,9 +2,9 @@ import { useCallback, useEffect, useState } from 'react';
 import { useRuntime } from '../contexts/RuntimeContext';
 
 export const useStartup = () => {
-  const { device, load } = useRuntime();
+  const { device, isLoaded, load } = useRuntime();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>(
-    'loading',
+    isLoaded() ? 'ready' : 'loading',
   );
 
   const loadStorage = useCallback(async () => {

@@ -7,16 +7,6 @@ import {
 } from '@tidemark/core';
 import type { i18n } from 'i18next';
 import moment from 'moment';
-import 'moment/locale/de';
-import 'moment/locale/es';
-import 'moment/locale/fr';
-import 'moment/locale/it';
-import 'moment/locale/ja';
-import 'moment/locale/nl';
-import 'moment/locale/pl';
-import 'moment/locale/pt';
-import 'moment/locale/sv';
-import 'moment/locale/zh-tw';
 import { getLocalizedName } from '../domain/language';
 
 /** A calendar date is shown as written, epoch ms in the phone's time zone. */

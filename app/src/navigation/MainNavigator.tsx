@@ -3,29 +3,29 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { PropsWithChildren } from 'react';
-import { useEntitlement } from '../hooks/usePurchases';
+import { useEntitlement } from '../hooks/useEntitlement';
 import { HomeScreen } from '../screens/main/HomeScreen';
 import type { MainRoutes } from '../types/navigation.types';
-import { createLazyScreen } from './createLazyScreen';
+import { createContentScreen, createFormScreen } from './lazyScreens';
 import { useStackOptions } from './useStackOptions';
 
-const AlertHistory = createLazyScreen('AlertHistoryScreen');
-const Outbreaks = createLazyScreen('OutbreaksScreen');
-const PathogenDetail = createLazyScreen('PathogenDetailScreen');
-const Paywall = createLazyScreen('PaywallScreen');
-const Recap = createLazyScreen('RecapScreen');
-const Recommendations = createLazyScreen('RecommendationsScreen');
-const Report = createLazyScreen('ReportScreen');
-const SourcePage = createLazyScreen('SourcePageScreen');
-const About = createLazyScreen('AboutScreen');
-const Article = createLazyScreen('ArticleScreen');
-const EditPlace = createLazyScreen('EditPlaceScreen');
-const EditProfile = createLazyScreen('EditProfileScreen');
-const EditRegion = createLazyScreen('EditRegionScreen');
-const Places = createLazyScreen('PlacesScreen');
-const Settings = createLazyScreen('SettingsScreen');
-const Sources = createLazyScreen('SourcesScreen');
-const Subscription = createLazyScreen('SubscriptionScreen');
+const AlertHistory = createContentScreen('AlertHistoryScreen');
+const Outbreaks = createContentScreen('OutbreaksScreen');
+const PathogenDetail = createContentScreen('PathogenDetailScreen');
+const Paywall = createContentScreen('PaywallScreen');
+const Recap = createContentScreen('RecapScreen');
+const Recommendations = createContentScreen('RecommendationsScreen');
+const Report = createContentScreen('ReportScreen');
+const SourcePage = createContentScreen('SourcePageScreen');
+const About = createContentScreen('AboutScreen');
+const Article = createContentScreen('ArticleScreen');
+const EditPlace = createFormScreen('EditPlaceScreen');
+const EditProfile = createFormScreen('EditProfileScreen');
+const EditRegion = createFormScreen('EditRegionScreen');
+const Places = createContentScreen('PlacesScreen');
+const Settings = createContentScreen('SettingsScreen');
+const Sources = createContentScreen('SourcesScreen');
+const Subscription = createContentScreen('SubscriptionScreen');
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 

@@ -8,13 +8,13 @@ import { usePalette } from '../contexts/PaletteContext';
 import { useDeepLinks } from '../hooks/useDeepLinks';
 import { useIsOnboarded } from '../hooks/useOnboarding';
 import type { MainRoutes } from '../types/navigation.types';
-import { createLazyScreen, loadLazyScreens } from './createLazyScreen';
+import { createFormScreen, preloadScreens } from './lazyScreens';
 import { MainNavigator } from './MainNavigator';
 
 /** After Home has been drawn, and before a likely first tap. */
 const PRELOAD_DELAY_MS = 300;
 
-const OnboardingNavigator = createLazyScreen('OnboardingNavigator');
+const OnboardingNavigator = createFormScreen('OnboardingNavigator');
 
 export const RootNavigator = () => {
   const palette = usePalette();
@@ -23,7 +23,7 @@ export const RootNavigator = () => {
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(navigation, isReady);
   useEffect(() => {
-    const timer = setTimeout(loadLazyScreens, PRELOAD_DELAY_MS);
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -1,3 +1,4 @@
+import type { Language } from '@tidemark/core';
 import { shallowEqual } from 'react-redux';
 import { createCachePersistence } from '../api/cachePersistence';
 import { createQueries, createQueryClient } from '../api/queries';
@@ -37,12 +38,11 @@ const watchStore = (
   });
 };
 
-/** What the widget, topics and alert baselines depend on. */
+/** What the widget, topics and alert baselines depend on, besides the language. */
 const selectPublishedState = (state: RootState) => ({
   ...selectEntitlement(state),
   places: state.places.items,
   widgetId: state.places.widgetId,
-  language: state.settings.language,
 });
 
 /** Everything the screens and the background task share. It renders nothing. */
@@ -55,10 +55,11 @@ export const createRuntime = (services: Services) => {
     device,
   );
   let deviceLanguage = pickLanguage(device.getLocaleTags());
-  const i18n = createI18n(deviceLanguage);
+  const i18n = createI18n();
 
   const getLanguage = () =>
     store.getState().settings.language ?? deviceLanguage;
+  const loadLanguage = () => i18n.changeLanguage(getLanguage());
   const updateClock = () =>
     store.dispatch(updateDeviceState({ time: device.getTime() }));
   const getNow = () => selectNow(store.getState(), device.getTime());
@@ -69,11 +70,14 @@ export const createRuntime = (services: Services) => {
     queryClient,
     queries,
     getNow,
-    getLocale: () => createLocale(i18n, getLanguage()),
+    getLocale: () => createLocale(i18n, i18n.language as Language),
     getCachedSnapshots: regionId =>
       queryClient.getQueryData(queries.snapshots(regionId).queryKey)?.value,
   };
   const { applyLocalState, syncWithServers } = createSync(context);
+
+  // In a later task, so that the tap behind the change is drawn first.
+  const scheduleLocalState = () => setTimeout(applyLocalState, 0);
 
   const start = async () => {
     await readStoredState().catch(readStoredState);
@@ -82,31 +86,35 @@ export const createRuntime = (services: Services) => {
       restoreCache(),
     ]);
     updateClock();
-    await i18n.changeLanguage(getLanguage());
 
     feed.onServerTime(serverTime =>
       store.dispatch(recordServerTime(serverTime)),
     );
     push.onMessage(message => store.dispatch(receivePushMessage(message)));
     billing.onPurchase(purchase => recordPurchase(context, purchase));
-    watchStore(store, getLanguage, () => i18n.changeLanguage(getLanguage()));
-    // In a later task, so that the tap behind the change is drawn first.
-    watchStore(store, selectPublishedState, () =>
-      setTimeout(applyLocalState, 0),
+    watchStore(store, getLanguage, () =>
+      loadLanguage().then(scheduleLocalState),
     );
+    watchStore(store, selectPublishedState, scheduleLocalState);
     watchStore(store, selectRegionIds, sync);
     return { flushState };
   };
 
   let startup: ReturnType<typeof start> | undefined;
+  let isLoaded = false;
 
   /** Reads storage once. After a rejection nothing has been written, and it can be called again. */
-  const load = () => {
-    startup ??= start().catch(error => {
-      startup = undefined;
-      throw error;
-    });
-    return startup;
+  const load = async () => {
+    // The screen that reports a failed read needs its language too.
+    startup ??= start()
+      .finally(loadLanguage)
+      .catch(error => {
+        startup = undefined;
+        throw error;
+      });
+    const persistence = await startup;
+    isLoaded = true;
+    return persistence;
   };
 
   /** Called on launch, resume, pull to refresh and in the background. Never rejects. */
@@ -116,6 +124,7 @@ export const createRuntime = (services: Services) => {
       // Android keeps the process when the phone's language changes.
       deviceLanguage = pickLanguage(device.getLocaleTags());
       updateClock();
+      await loadLanguage();
       await syncWithServers(() => Promise.all([flushState(), flushCache()]));
     } catch (error) {
       device.logError('sync', error);
@@ -134,5 +143,17 @@ export const createRuntime = (services: Services) => {
     });
   };
 
-  return { ...context, store, i18n, load, sync, updateClock, deleteLocalData };
+  // Overlaps the read with the native root view's creation. The next call to `load` retries a failure.
+  load().catch(error => device.logError('load', error));
+
+  return {
+    ...context,
+    store,
+    i18n,
+    isLoaded: () => isLoaded,
+    load,
+    sync,
+    updateClock,
+    deleteLocalData,
+  };
 };

@@ -10,6 +10,7 @@ export const RADIUS = {
 
 export const MIN_TARGET_SIZE = 48;
 export const CONTROL_HEIGHT = 52;
+export const SPARKLINE_SIZE = { width: 76, height: 40 };
 
 export const CARD_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.06)';
 

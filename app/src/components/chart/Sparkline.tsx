@@ -1,13 +1,11 @@
 import { DEFAULT_SNAPSHOT_WEEKS, MAX_SCORE } from '@tidemark/core';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { View } from 'react-native';
 import type { PersonalRisk } from '../../domain/personalRisk';
 import { buildScoreHistory } from '../../domain/scoreHistory';
-import { Deferred } from '../common/Deferred';
+import { SPARKLINE_SIZE } from '../../theme/metrics';
 import { buildLinePath, type ChartScales } from './linePath';
 
-const WIDTH = 76;
-const HEIGHT = 40;
+const { width: WIDTH, height: HEIGHT } = SPARKLINE_SIZE;
 const DOT_RADIUS = 4;
 
 const SCALES: ChartScales = {
@@ -29,27 +27,23 @@ export const Sparkline = ({
     week => week.score,
   );
   return (
-    <View aria-hidden style={{ width: WIDTH, height: HEIGHT }}>
-      <Deferred>
-        <Svg width={WIDTH} height={HEIGHT}>
-          <Path
-            d={buildLinePath(scores, SCALES)}
-            fill="none"
-            stroke={color}
-            strokeWidth={2.5}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-          {risk.current && (
-            <Circle
-              cx={SCALES.x(scores.length - 1)}
-              cy={SCALES.y(risk.current.score)}
-              r={DOT_RADIUS}
-              fill={color}
-            />
-          )}
-        </Svg>
-      </Deferred>
-    </View>
+    <Svg width={WIDTH} height={HEIGHT}>
+      <Path
+        d={buildLinePath(scores, SCALES)}
+        fill="none"
+        stroke={color}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {risk.current && (
+        <Circle
+          cx={SCALES.x(scores.length - 1)}
+          cy={SCALES.y(risk.current.score)}
+          r={DOT_RADIUS}
+          fill={color}
+        />
+      )}
+    </Svg>
   );
 };

@@ -6,7 +6,10 @@ import {
   type PropsWithChildren,
 } from 'react';
 
-/** Mounts `children` one at a time in later, interruptible renders, so that its siblings are drawn first. */
+/**
+ * Mounts `children` one at a time in transitions, so that its siblings are drawn
+ * first. A transition waits for a lazy child, which so needs no Suspense boundary.
+ */
 export const Deferred = ({ children }: PropsWithChildren) => {
   const childCount = Children.count(children);
   const [mountedCount, setMountedCount] = useState(0);

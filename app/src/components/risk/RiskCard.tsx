@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
 import type { PersonalRisk } from '../../domain/personalRisk';
@@ -5,13 +6,18 @@ import type { Place } from '../../domain/place';
 import { useLocale } from '../../contexts/LocaleContext';
 import { formatSpokenRisk } from '../../text/riskText';
 import { layout } from '../../theme/layout';
-import { Sparkline } from '../chart/Sparkline';
+import { SPARKLINE_SIZE } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Deferred } from '../common/Deferred';
 import { Icon } from '../common/Icon';
 import { LevelBadge } from './LevelBadge';
 import { RiskCaption } from './RiskCaption';
 import { ScoreLine } from './ScoreLine';
+
+const Sparkline = lazy(async () => ({
+  default: (await import('../chart/Sparkline')).Sparkline,
+}));
 
 interface RiskCardProps {
   risk: PersonalRisk;
@@ -42,7 +48,11 @@ export const RiskCard = ({ risk, place, onPress }: RiskCardProps) => {
         {current && (
           <View style={[layout.tightRow, layout.spread]}>
             <ScoreLine risk={current} />
-            <Sparkline risk={risk} color={mark} />
+            <View aria-hidden style={SPARKLINE_SIZE}>
+              <Deferred>
+                <Sparkline risk={risk} color={mark} />
+              </Deferred>
+            </View>
           </View>
         )}
         <RiskCaption risk={risk} place={place} />

@@ -12,7 +12,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { listAvailablePlans } from '../../domain/entitlement';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useEntitlement, useIsAwaitingStore } from '../../hooks/usePurchases';
+import { useEntitlement, useIsAwaitingStore } from '../../hooks/useEntitlement';
 import { useRefresh } from '../../hooks/useRefresh';
 import { layout } from '../../theme/layout';
 

@@ -11,7 +11,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { isProfileEmpty } from '../../domain/profile';
 import { useLocale } from '../../contexts/LocaleContext';
 import { useActivePlace, usePlaces } from '../../hooks/usePlaces';
-import { useEntitlement } from '../../hooks/usePurchases';
+import { useEntitlement } from '../../hooks/useEntitlement';
 import { formatPlaceName } from '../../text/riskText';
 import type { MainScreenProps } from '../../types/navigation.types';
 

@@ -8,7 +8,7 @@ import { ScreenLayout } from '../../components/navigation/ScreenLayout';
 import { ScrollPage } from '../../components/navigation/ScrollPage';
 import { listAvailablePlans } from '../../domain/entitlement';
 import { useLocale } from '../../contexts/LocaleContext';
-import { useEntitlement } from '../../hooks/usePurchases';
+import { useEntitlement } from '../../hooks/useEntitlement';
 
 const MANAGE_SUBSCRIPTION_URL = Platform.select({
   ios: 'https://apps.apple.com/account/subscriptions',

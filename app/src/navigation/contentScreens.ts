@@ -1,4 +1,4 @@
-// Everything but Home, which must not wait for the chart, form and picker libraries.
+// Every screen without a form, except Home, which must not wait for them.
 export { AlertHistoryScreen } from '../screens/main/AlertHistoryScreen';
 export { OutbreaksScreen } from '../screens/main/OutbreaksScreen';
 export { PathogenDetailScreen } from '../screens/main/PathogenDetailScreen';
@@ -9,11 +9,7 @@ export { ReportScreen } from '../screens/main/ReportScreen';
 export { SourcePageScreen } from '../screens/main/SourcePageScreen';
 export { AboutScreen } from '../screens/settings/AboutScreen';
 export { ArticleScreen } from '../screens/settings/ArticleScreen';
-export { EditPlaceScreen } from '../screens/settings/EditPlaceScreen';
-export { EditProfileScreen } from '../screens/settings/EditProfileScreen';
-export { EditRegionScreen } from '../screens/settings/EditRegionScreen';
 export { PlacesScreen } from '../screens/settings/PlacesScreen';
 export { SettingsScreen } from '../screens/settings/SettingsScreen';
 export { SourcesScreen } from '../screens/settings/SourcesScreen';
 export { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
-export { OnboardingNavigator } from './OnboardingNavigator';
