@@ -66,7 +66,7 @@ export const riskSnapshotSchema = z.object({
   confirmationScore: scoreSchema
     .optional()
     .describe(
-      'The score that confirmedLevel was judged on, when an expired input or a later revision makes it differ from baseScore',
+      'The score that confirmedLevel was judged on, when an expired input, a later revision or a change of scale makes it differ from baseScore',
     ),
   hasEarlySignal: z
     .boolean()

@@ -33,7 +33,6 @@ export const loadSnapshotHistories = async (
     inputs: row.inputs,
     announcedLevel: row.announced_level,
     scaleVersion: row.scale_version,
-    scaleChange: row.scale_change,
     builtAt: row.built_at.getTime(),
   }));
 };
@@ -52,7 +51,6 @@ export const storeUpdates = async (
     inputs: JSON.stringify(history.inputs),
     announced_level: history.announcedLevel,
     scale_version: history.scaleVersion,
-    scale_change: history.scaleChange && JSON.stringify(history.scaleChange),
     built_at: new Date(now),
   }));
   const changeRows = updates.flatMap(({ regionId, pathogen, change }) =>

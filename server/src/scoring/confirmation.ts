@@ -9,11 +9,9 @@ import {
   type HysteresisState,
   type InputKind,
 } from '@tidemark/core';
-import { isWithinScaleChange } from './scaleChange';
 import type {
   Confirmation,
   ConfirmedWeek,
-  ScaleChange,
   UnconfirmedWeek,
 } from './week.types';
 
@@ -23,14 +21,11 @@ const PLAUSIBLE_WEEKLY_RISE = 25;
 /**
  * The score between `baseScore` and `imputedScore` that is nearest to no change,
  * so that a level moves only if it does so with and without the expired inputs.
- * A week that `scaleChange` explains may also keep the latest score.
  */
 const getConfirmationScore = (
-  week: UnconfirmedWeek,
+  { blend: { baseScore }, imputedScore }: UnconfirmedWeek,
   latest: Confirmation | undefined,
-  scaleChange: ScaleChange | null,
 ): number => {
-  const { baseScore } = week.blend;
   if (!latest) {
     return baseScore;
   }
@@ -38,12 +33,8 @@ const getConfirmationScore = (
     latest.score,
     LEVEL_MIN_SCORES[latest.confirmedLevel],
   );
-  const scores = [baseScore, week.imputedScore];
-  if (isWithinScaleChange(week, scaleChange)) {
-    scores.push(latest.score);
-  }
-  const minScore = Math.min(...scores);
-  const maxScore = Math.max(...scores);
+  const minScore = Math.min(baseScore, imputedScore);
+  const maxScore = Math.max(baseScore, imputedScore);
   return Math.min(maxScore, Math.max(minScore, unchangedScore));
 };
 
@@ -111,18 +102,8 @@ const confirmWeek = (
   week: UnconfirmedWeek,
   previous: Confirmation | undefined,
   stored: Confirmation | undefined,
-  scaleChange: ScaleChange | null,
 ): Confirmation => {
-  const isOnlyRescaled =
-    stored &&
-    isWithinScaleChange(week, scaleChange) &&
-    INPUT_KINDS.every(
-      kind => week.carriedWeekCounts[kind] === stored.carriedWeekCounts[kind],
-    );
-  if (isOnlyRescaled) {
-    return stored;
-  }
-  const score = getConfirmationScore(week, stored ?? previous, scaleChange);
+  const score = getConfirmationScore(week, stored ?? previous);
   const state = getNextState(week, score, previous, stored);
   return {
     date: week.blend.date,
@@ -134,13 +115,13 @@ const confirmWeek = (
 };
 
 /**
- * Applies the two-week rule to the ascending `weeks`. Only the newest of
- * `storedWeeks` is judged again; the earlier ones keep their confirmation.
+ * Applies the two-week rule to the ascending `weeks`. Each of `storedWeeks`
+ * keeps its confirmation, except that the newest is judged again unless `isNewestFinal`.
  */
 export const confirmWeeks = (
   weeks: readonly UnconfirmedWeek[],
   storedWeeks: readonly ConfirmedWeek[],
-  scaleChange: ScaleChange | null,
+  isNewestFinal: boolean,
 ): ConfirmedWeek[] => {
   const storedByDate = new Map(
     storedWeeks.map(({ confirmation }) => [confirmation.date, confirmation]),
@@ -150,9 +131,9 @@ export const confirmWeeks = (
   return weeks.map(week => {
     const stored = storedByDate.get(week.blend.date);
     previous =
-      stored && stored !== newestStored
+      stored && (stored !== newestStored || isNewestFinal)
         ? stored
-        : confirmWeek(week, previous, stored, scaleChange);
+        : confirmWeek(week, previous, stored);
     return { blend: week.blend, confirmation: previous };
   });
 };

@@ -39,7 +39,6 @@ export interface LevelThresholds {
 export interface ScoredFigure {
   figure: Figure;
   scale: Scale;
-  thresholds: LevelThresholds;
   score: number;
   /** Points gained in two weeks on this week's scale; null with no earlier figure. */
   change: number | null;

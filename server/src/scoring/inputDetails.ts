@@ -10,7 +10,7 @@ import type { InputDetails } from './week.types';
 import { findLatest } from './weekIndex';
 
 /** Shortens a computed ratio, and keeps the digits that publishers print. */
-export const roundValue = (value: number): number =>
+const roundValue = (value: number): number =>
   Number(value >= 1 ? value.toFixed(3) : value.toPrecision(4));
 
 const describeFigure = ({ series, point }: Figure): PublishedFigure => {

@@ -37,16 +37,6 @@ const computeUncappedScore = (
     : 50 + (25 * (position - high)) / (veryHigh - high);
 };
 
-/** From 0 to 100, with one decimal. */
-export const computeScore = (
-  value: number,
-  scale: Scale,
-  thresholds: LevelThresholds,
-): number => {
-  const uncappedScore = computeUncappedScore(value, scale, thresholds);
-  return Math.round(Math.min(MAX_SCORE, uncappedScore) * 10) / 10;
-};
-
 const insertSorted = (sorted: number[], value: number): void => {
   let index = sorted.length;
   for (; index > 0 && sorted[index - 1]! > value; index--) {
@@ -64,7 +54,7 @@ const calibrateWindow = (
   { computeLo, computeHi, thresholds, adjustsForSharpPeak }: Calibration,
   sortedWindow: readonly number[],
   spanWeeks: number,
-): Pick<ScoredFigure, 'scale' | 'thresholds'> | undefined => {
+): { scale: Scale; thresholds: LevelThresholds } | undefined => {
   if (
     sortedWindow.length < MIN_WINDOW_VALUES ||
     spanWeeks < MIN_WINDOW_SPAN_WEEKS
@@ -107,16 +97,16 @@ export const scoreFigures = (figures: readonly Figure[]): ScoredSeries => {
     );
     if (calibrated && isUsableScale(calibrated.scale, description.unit)) {
       const { scale, thresholds } = calibrated;
+      const uncappedScore = computeUncappedScore(value, scale, thresholds);
       const earlierValue = valuesByWeek.get(weekIndex - CHANGE_WEEKS);
       scored.set(weekIndex, {
         figure,
         scale,
-        thresholds,
-        score: computeScore(value, scale, thresholds),
+        score: Math.round(Math.min(MAX_SCORE, uncappedScore) * 10) / 10,
         change:
           earlierValue === undefined
             ? null
-            : computeUncappedScore(value, scale, thresholds) -
+            : uncappedScore -
               computeUncappedScore(earlierValue, scale, thresholds),
       });
     }

@@ -9,9 +9,8 @@ import {
 import { blendWeek } from './blend';
 import { SCALE_VERSION } from './calibration';
 import { confirmWeeks } from './confirmation';
-import type { InputCandidates } from './figure.types';
+import type { InputCandidates, InputSeries } from './figure.types';
 import { describeInputs } from './inputDetails';
-import { findScaleChange, isWithinScaleChange } from './scaleChange';
 import { selectInputs } from './selection';
 import type { SnapshotHistory } from './week.types';
 import { getWeekIndex } from './weekIndex';
@@ -53,6 +52,21 @@ const findChange = (
   return { date: weeks[lastOtherIndex + 1]!.blend.date, fromLevel, toLevel };
 };
 
+/** Whether the newest stored week has a new scale, and no new figure. */
+const isOnlyRescaled = (
+  inputs: InputSeries,
+  stored: SnapshotHistory,
+): boolean => {
+  if (stored.scaleVersion === SCALE_VERSION) {
+    return false;
+  }
+  const weekIndex = getWeekIndex(stored.weeks.at(-1)!.blend.date);
+  const details = describeInputs(inputs, weekIndex);
+  return INPUT_KINDS.every(
+    kind => details[kind]?.periodEnd === stored.inputs[kind]?.periodEnd,
+  );
+};
+
 /**
  * Rescores one region and pathogen, continuing from `stored`. Without `stored`
  * there is no change to report. Null when no week has a score.
@@ -66,12 +80,16 @@ export const updateSnapshotHistory = (
   const weekIndexes = [
     ...new Set(INPUT_KINDS.flatMap(kind => [...inputs[kind].keys()])),
   ].sort((first, second) => first - second);
-  const blendedWeeks = weekIndexes
-    .slice(-MAX_SNAPSHOT_WEEKS)
-    .map(weekIndex => blendWeek(inputs, weekIndex))
-    .filter(week => week !== null);
-  const scaleChange = stored ? findScaleChange(inputs, stored) : null;
-  const weeks = confirmWeeks(blendedWeeks, stored?.weeks ?? [], scaleChange);
+  const keepsConfirmation =
+    stored !== undefined && isOnlyRescaled(inputs, stored);
+  const weeks = confirmWeeks(
+    weekIndexes
+      .slice(-MAX_SNAPSHOT_WEEKS)
+      .map(weekIndex => blendWeek(inputs, weekIndex))
+      .filter(week => week !== null),
+    stored?.weeks ?? [],
+    keepsConfirmation,
+  );
   const newest = weeks.at(-1);
   if (!newest) {
     return null;
@@ -81,10 +99,10 @@ export const updateSnapshotHistory = (
     inputs: describeInputs(inputs, getWeekIndex(newest.blend.date)),
     announcedLevel:
       stored?.announcedLevel ?? newest.confirmation.confirmedLevel,
-    scaleVersion: SCALE_VERSION,
-    scaleChange: isWithinScaleChange(blendedWeeks.at(-1)!, scaleChange)
-      ? scaleChange
-      : null,
+    scaleVersion:
+      newest.confirmation === stored?.weeks.at(-1)?.confirmation
+        ? stored.scaleVersion
+        : SCALE_VERSION,
   };
   const change = findChange(history, today);
   return change

@@ -42,12 +42,6 @@ export interface ConfirmedWeek {
 
 export type InputDetails = NonNullable<RiskSnapshot['inputs']>;
 
-/** The base scores that the same figures had before and after a new scale. */
-export interface ScaleChange {
-  fromScore: number;
-  toScore: number;
-}
-
 /** Everything that is stored for one region and pathogen. */
 export interface SnapshotHistory {
   /** Ascending by date. */
@@ -55,8 +49,6 @@ export interface SnapshotHistory {
   inputs: InputDetails;
   /** The level of the last recorded change, or of the first import. */
   announcedLevel: Level;
-  /** The `SCALE_VERSION` that scored `weeks`. */
+  /** The `SCALE_VERSION` on which the newest week was confirmed. */
   scaleVersion: number;
-  /** Kept until the newest week's score leaves its range. */
-  scaleChange: ScaleChange | null;
 }

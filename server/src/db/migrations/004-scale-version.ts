@@ -1,10 +1,8 @@
-import type { JSONColumnType, Kysely } from 'kysely';
-import type { ScaleChange } from '../../scoring/week.types';
+import type { Kysely } from 'kysely';
 
 export interface ScaleVersionTables {
   snapshot_histories: {
     scale_version: number;
-    scale_change: JSONColumnType<ScaleChange | null, string | null>;
   };
 }
 
@@ -15,6 +13,5 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
     .addColumn('scale_version', 'integer', column =>
       column.notNull().defaultTo(1),
     )
-    .addColumn('scale_change', 'json')
     .execute();
 };
