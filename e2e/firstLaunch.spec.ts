@@ -103,3 +103,12 @@ for (const timezoneId of [
     });
   });
 }
+
+test('clears the search when a country is opened', async ({ app, page }) => {
+  await app.acceptDisclaimer();
+  const searchField = app.getControl('textbox', 'region.search');
+  await searchField.fill('Germany');
+  await page.getByRole('button', { name: /^Germany/ }).click();
+  await expect(searchField).toBeEmpty();
+  await expect(page.getByRole('radio', { name: /^Bavaria/ })).toBeVisible();
+});

@@ -99,7 +99,7 @@ export class AppDriver {
     return this.page.getByRole('banner').getByRole('heading').click();
   }
 
-  /** Home redraws its cards after its title. */
+  /** Home switches in a deferred render. */
   private waitForPlace(name: string) {
     return expect(this.getCard('flu')).toHaveAccessibleName(
       new RegExp(`^${name}`),
