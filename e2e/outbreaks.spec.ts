@@ -32,6 +32,20 @@ test('loads the next page on scrolling', async ({ app, page, request }) => {
   }).toPass({ intervals: [0] });
 });
 
+test('requests the next page before the end of the list is in view', async ({
+  page,
+}) => {
+  const requestedUrls = [];
+  page.on('request', request => requestedUrls.push(request.url()));
+
+  await expect(async () => {
+    await page.getByTestId('reports').evaluate(list => {
+      list.scrollTop = list.scrollHeight - 2 * list.clientHeight;
+    });
+    expect(requestedUrls).toContainEqual(expect.stringContaining('cursor='));
+  }).toPass({ intervals: [100], timeout: 30_000 });
+});
+
 test("opens the publisher's page only on a tap", async ({ app, page }) => {
   const publisherUrls = [];
   await page.route('https://example.org/**', route => {

@@ -51,6 +51,8 @@ export const ReportList = ({ onOpen }: ReportListProps) => {
       data={reports}
       renderItem={renderReport}
       onEndReached={hasNextPage && !isNextPageError ? loadNextPage : undefined}
+      // In screen heights. The default is 2 pixels, which shows an idle spinner.
+      onEndReachedThreshold={2}
       refreshControl={<RefreshControl {...refreshProps} />}
       ListHeaderComponent={
         <View style={layout.stack}>
