@@ -8,7 +8,7 @@ import {
 
 /**
  * Mounts `children` one at a time in transitions, so that its siblings are drawn
- * first. A transition waits for a lazy child, which so needs no Suspense boundary.
+ * first. A transition waits for a lazy child, so it needs no Suspense boundary.
  */
 export const Deferred = ({ children }: PropsWithChildren) => {
   const childCount = Children.count(children);
