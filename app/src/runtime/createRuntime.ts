@@ -59,7 +59,7 @@ export const createRuntime = (services: Services) => {
 
   const getLanguage = () =>
     store.getState().settings.language ?? deviceLanguage;
-  const loadLanguage = () => i18n.changeLanguage(getLanguage());
+  const applyLanguage = () => i18n.changeLanguage(getLanguage());
   const updateClock = () =>
     store.dispatch(updateDeviceState({ time: device.getTime() }));
   const getNow = () => selectNow(store.getState(), device.getTime());
@@ -93,7 +93,7 @@ export const createRuntime = (services: Services) => {
     push.onMessage(message => store.dispatch(receivePushMessage(message)));
     billing.onPurchase(purchase => recordPurchase(context, purchase));
     watchStore(store, getLanguage, () =>
-      loadLanguage().then(scheduleLocalState),
+      applyLanguage().then(scheduleLocalState),
     );
     watchStore(store, selectPublishedState, scheduleLocalState);
     watchStore(store, selectRegionIds, sync);
@@ -107,7 +107,7 @@ export const createRuntime = (services: Services) => {
   const load = async () => {
     // The screen that reports a failed read needs its language too.
     startup ??= start()
-      .finally(loadLanguage)
+      .finally(applyLanguage)
       .catch(error => {
         startup = undefined;
         throw error;
@@ -124,7 +124,7 @@ export const createRuntime = (services: Services) => {
       // Android keeps the process when the phone's language changes.
       deviceLanguage = pickLanguage(device.getLocaleTags());
       updateClock();
-      await loadLanguage();
+      await applyLanguage();
       await syncWithServers(() => Promise.all([flushState(), flushCache()]));
     } catch (error) {
       device.logError('sync', error);

@@ -100,7 +100,7 @@ export const updateSnapshotHistory = (
     announcedLevel:
       stored?.announcedLevel ?? newest.confirmation.confirmedLevel,
     scaleVersion:
-      newest.confirmation === stored?.weeks.at(-1)?.confirmation
+      keepsConfirmation && newest.blend.date === stored.weeks.at(-1)?.blend.date
         ? stored.scaleVersion
         : SCALE_VERSION,
   };
