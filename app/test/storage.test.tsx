@@ -69,6 +69,22 @@ describe('reading storage at launch', () => {
     expect(queryMothersCard()).toBeVisible();
   });
 
+  it.each(['history', 'regions', 'outbreaks'])(
+    'draws Home without waiting for the %s cache',
+    async kind => {
+      const phone = await createOnboardedPhone({ places: [MOTHER] });
+      jest
+        .spyOn(phone.device.storage, 'getItem')
+        .mockImplementation(async key =>
+          key === CACHE_STORAGE_KEYS[kind]
+            ? new Promise(() => {})
+            : phone.storedItems.get(key) ?? null,
+        );
+      await launchApp(phone);
+      expect(queryMothersCard()).toBeVisible();
+    },
+  );
+
   it('fetches again when the cache is corrupt', async () => {
     const phone = await createOnboardedPhone({ places: [MOTHER] });
     phone.storedItems.set(CACHE_STORAGE_KEYS.snapshots, '{"version":1,"entr');

@@ -1,5 +1,6 @@
 import type {
   InfiniteData,
+  QueryCacheNotifyEvent,
   QueryClient,
   QueryKey,
 } from '@tanstack/react-query';
@@ -25,6 +26,12 @@ export const keepFirstPages = <Page, Cursor>({
   pageParams: pageParams.slice(0, CACHED_PAGE_COUNT),
 });
 
+/** `manual` marks data from setQueryData, such as a restored entry. */
+const isResponseEvent = (event: QueryCacheNotifyEvent) =>
+  event.type === 'updated' &&
+  event.action.type === 'success' &&
+  !event.action.manual;
+
 /**
  * Saves each kind of query under its own key, whatever its age. react-query's
  * persister would drop a query after a failed refresh and rewrite all on any change.
@@ -33,9 +40,40 @@ export const createCachePersistence = (
   queryClient: QueryClient,
   { storage, logError }: Device,
 ) => {
+  const restorations: Partial<Record<CacheKind, Promise<void>>> = {};
   let pendingWrites = Promise.resolve();
 
+  const readCache = async (kind: CacheKind) => {
+    const json = await storage.getItem(CACHE_STORAGE_KEYS[kind]);
+    const cache: StoredCache | null = json === null ? null : JSON.parse(json);
+    if (cache?.version !== CACHE_VERSION) {
+      return;
+    }
+    for (const [queryKey, data] of cache.entries) {
+      // A response that arrived during the read is newer.
+      if (queryClient.getQueryData(queryKey) === undefined) {
+        queryClient.setQueryData(queryKey, data);
+        void queryClient.invalidateQueries(
+          { queryKey },
+          { cancelRefetch: false },
+        );
+      }
+    }
+  };
+
+  /** Reads each of `kinds` once. An unreadable cache is skipped: the server can send it again. */
+  const restoreCache = async (kinds = CACHE_KINDS) => {
+    for (const kind of kinds) {
+      restorations[kind] ??= readCache(kind).catch(error =>
+        logError(`readCache(${kind})`, error),
+      );
+    }
+    await Promise.all(kinds.map(kind => restorations[kind]));
+  };
+
   const writeCache = async (kind: CacheKind) => {
+    // Otherwise the write would drop the entries that have not been read yet.
+    await restoreCache([kind]);
     const entries: StoredCache['entries'] = queryClient
       .getQueriesData({ queryKey: [kind] })
       .filter(([, data]) => data !== undefined)
@@ -61,37 +99,18 @@ export const createCachePersistence = (
       .catch(error => logError(`writeCache(${kind})`, error));
   };
 
-  const readCache = async (kind: CacheKind) => {
-    const json = await storage.getItem(CACHE_STORAGE_KEYS[kind]);
-    const cache: StoredCache | null = json === null ? null : JSON.parse(json);
-    if (cache?.version === CACHE_VERSION) {
-      cache.entries.forEach(([key, data]) =>
-        queryClient.setQueryData(key, data),
-      );
-    }
-  };
-
-  /** An unreadable cache is skipped: the server can send it again. */
-  const restoreCache = async () => {
-    await Promise.all(
-      CACHE_KINDS.map(kind =>
-        readCache(kind).catch(error => logError(`readCache(${kind})`, error)),
-      ),
+  queryClient.getQueryCache().subscribe(event => {
+    const kind = CACHE_KINDS.find(
+      candidate => candidate === event.query.queryKey[0],
     );
-    await queryClient.invalidateQueries();
-    queryClient.getQueryCache().subscribe(event => {
-      const kind = CACHE_KINDS.find(
-        candidate => candidate === event.query.queryKey[0],
-      );
-      const hasNewData =
-        event.type === 'updated' && event.action.type === 'success';
-      if (kind && (hasNewData || event.type === 'removed')) {
-        queueWrite(kind);
-      }
-    });
-  };
+    if (kind && (isResponseEvent(event) || event.type === 'removed')) {
+      queueWrite(kind);
+    }
+  });
 
-  const clearCache = () => {
+  const clearCache = async () => {
+    // Otherwise a later read would bring entries back.
+    await restoreCache();
     queryClient.clear();
     CACHE_KINDS.forEach(queueWrite);
   };

@@ -83,7 +83,8 @@ export const createRuntime = (services: Services) => {
     await readStoredState().catch(readStoredState);
     const [flushState] = await Promise.all([
       startPersistence(),
-      restoreCache(),
+      // All that Home needs. The other caches can be ten times as large.
+      restoreCache(['snapshots', 'sources']),
     ]);
     updateClock();
 
@@ -124,7 +125,7 @@ export const createRuntime = (services: Services) => {
       // Android keeps the process when the phone's language changes.
       deviceLanguage = pickLanguage(device.getLocaleTags());
       updateClock();
-      await applyLanguage();
+      await Promise.all([applyLanguage(), restoreCache()]);
       await syncWithServers(() => Promise.all([flushState(), flushCache()]));
     } catch (error) {
       device.logError('sync', error);
@@ -132,7 +133,7 @@ export const createRuntime = (services: Services) => {
   };
 
   const deleteLocalData = async () => {
-    clearCache();
+    await clearCache();
     store.dispatch(resetLocalData());
     const { flushState } = await load();
     await runSteps(context, {
