@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import * as notifeeLibrary from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';

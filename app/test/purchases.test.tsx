@@ -128,6 +128,26 @@ describe("the phone's clock", () => {
     expect(getEntitlement(phone).state).toBe('trialExpired');
   });
 
+  it('keeps a buyer unlocked while it is a month fast', async () => {
+    const phone = await createOnboardedPhone({ state: 'lifetime' });
+    phone.time += 30 * DAY_MS;
+    await phone.runtime.sync();
+    expect(getEntitlement(phone).isLocked).toBe(false);
+  });
+
+  it('gains no days without the store by having been fast', async () => {
+    const phone = await createOnboardedPhone({ state: 'yearly' });
+    phone.time += 30 * DAY_MS;
+    await phone.runtime.sync();
+    phone.time = START_TIME;
+    phone.billing.isUnreachable = true;
+    await phone.runtime.sync();
+
+    await phone.syncAfterDays(15);
+
+    expect(getEntitlement(phone).needsVerification).toBe(true);
+  });
+
   it('leaves refresh and the trial intact after a sync in 2037', async () => {
     const phone = await createOnboardedPhone({ state: 'trial' });
     phone.time = Date.parse('2037-01-08');

@@ -1,3 +1,5 @@
+import { lazy } from 'react';
+import { createPortal } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { createHttpFeed } from '../../platform/httpFeed';
 import { createTopicPush } from '../../platform/topicPush';
@@ -10,8 +12,11 @@ import { fetchDevSession, type DevSession } from '../devSession';
 import { createLocalPush } from '../localPush';
 import { createPretendStore } from '../pretendStore';
 import { addOfflineSwitch, createBrowserDevice } from './browserDevice';
-import { DevPanel } from './panel/DevPanel';
 import { createSimulation } from './simulation';
+
+const DevPanel = lazy(async () => ({
+  default: (await import('./panel/DevPanel')).DevPanel,
+}));
 
 const SESSION_RETRY_MS = 1000;
 
@@ -65,17 +70,18 @@ const startPreview = (session: DevSession) => {
     <>
       <DataModeBanner mode={session.mode} />
       <App runtime={runtime} initialMetrics={WINDOW_METRICS} />
+      <Deferred>
+        {createPortal(
+          <DevPanel
+            mode={session.mode}
+            simulation={simulation}
+            pretendStore={pretendStore}
+            onSync={runtime.sync}
+          />,
+          document.getElementById('panel')!,
+        )}
+      </Deferred>
     </>,
-  );
-  createRoot(document.getElementById('panel')!).render(
-    <Deferred>
-      <DevPanel
-        mode={session.mode}
-        simulation={simulation}
-        pretendStore={pretendStore}
-        onSync={runtime.sync}
-      />
-    </Deferred>,
   );
 };
 

@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs before it loads.
-import 'intl-pluralrules';
 import type { Language } from '@tidemark/core';
 import { createInstance, type i18n } from 'i18next';
 import resourcesToBackend from 'i18next-resources-to-backend';
