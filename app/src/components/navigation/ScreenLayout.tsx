@@ -1,4 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useDeferredValue,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useHasSaveError } from '../../hooks/useHasSaveError';
@@ -25,6 +29,8 @@ export const ScreenLayout = ({
   const { t } = useLocale();
   const palette = usePalette();
   const hasSaveError = useHasSaveError();
+  // The tap that opens a screen renders only its bars. No tap opens Home.
+  const isContentMounted = useDeferredValue(true, tab === 'Home');
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -39,7 +45,7 @@ export const ScreenLayout = ({
           text={t('status.saveFailed')}
         />
       )}
-      <View style={layout.fill}>{children}</View>
+      <View style={layout.fill}>{isContentMounted && children}</View>
       {tab ? <TabBar currentTab={tab} /> : <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
