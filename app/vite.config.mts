@@ -1,8 +1,10 @@
 import { resolve } from 'node:path';
+import { babel } from '@rollup/plugin-babel';
 import {
   createLogger,
   defineConfig,
   loadEnv,
+  withFilter,
   type Logger,
   type LogLevel,
 } from 'vite';
@@ -11,6 +13,23 @@ import {
 const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // Some React Native libraries ship JSX in `.js` files.
 const moduleTypes = { '.js': 'jsx' } as const;
+
+/**
+ * Imports each React Native component from its own module. Two libraries require
+ * the package's index, which would otherwise evaluate every component at launch.
+ */
+const createComponentImportPlugin = () =>
+  withFilter(
+    babel({
+      babelHelpers: 'bundled',
+      babelrc: false,
+      configFile: false,
+      extensions,
+      parserOpts: { plugins: ['jsx', 'typescript'] },
+      plugins: ['react-native-web'],
+    }),
+    { transform: { code: /['"]react-native['"]/ } },
+  );
 
 /** The page polls /dev/session while the server imports, so those failures are expected. */
 const createPreviewLogger = (logLevel: LogLevel): Logger => {
@@ -38,6 +57,7 @@ export default defineConfig(({ command, mode }) => {
     clearScreen: false,
     logLevel,
     customLogger: createPreviewLogger(logLevel),
+    plugins: command === 'build' ? [createComponentImportPlugin()] : [],
     define: { global: 'globalThis' },
     server: { host: '127.0.0.1', proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
     resolve: {

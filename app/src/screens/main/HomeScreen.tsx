@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { lazy, memo, useCallback, useDeferredValue, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { Deferred } from '../../components/common/Deferred';
 import { IconButton } from '../../components/common/IconButton';
@@ -7,7 +7,6 @@ import { LoadStatus } from '../../components/common/LoadStatus';
 import { ScreenLayout } from '../../components/navigation/ScreenLayout';
 import { ScrollPage } from '../../components/navigation/ScrollPage';
 import { FreshnessNotices } from '../../components/risk/FreshnessNotices';
-import { PlacesModal } from '../../components/risk/PlacesModal';
 import { RiskOverview } from '../../components/risk/RiskOverview';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Place } from '../../domain/place';
@@ -22,6 +21,10 @@ import type {
   MainNavigation,
   MainScreenProps,
 } from '../../types/navigation.types';
+
+const PlacesModal = lazy(async () => ({
+  default: (await import('../../components/risk/PlacesModal')).PlacesModal,
+}));
 
 interface HomeContentProps {
   place: Place;
