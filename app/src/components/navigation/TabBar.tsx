@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -19,7 +20,7 @@ const TABS = [
 /** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export const TabBar = ({ currentTab }: { currentTab: TabName }) => {
+export const TabBar = memo(({ currentTab }: { currentTab: TabName }) => {
   const { t } = useLocale();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -70,7 +71,7 @@ export const TabBar = ({ currentTab }: { currentTab: TabName }) => {
       })}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
