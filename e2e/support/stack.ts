@@ -2,17 +2,33 @@ import { spawn } from 'node:child_process';
 import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
-import { build, preview, type PreviewServer } from 'vite';
+import { build, preview, type InlineConfig } from 'vite';
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, '../..');
 /** A Friday far from any holiday, so that no result depends on when the tests run. */
 const REPLAY_DATE = '2027-01-29';
-export const VITE_CONFIG_FILE = resolve(ROOT_DIRECTORY, 'app/vite.config.mts');
+const VITE_CONFIG_FILE = resolve(ROOT_DIRECTORY, 'app/vite.config.mts');
 
-export const buildPreview = () => build({ configFile: VITE_CONFIG_FILE });
+export const buildPreview = (config: InlineConfig = {}) =>
+  build({ ...config, configFile: VITE_CONFIG_FILE });
 
-export const getPreviewUrl = (server: PreviewServer) =>
-  `http://127.0.0.1:${(server.httpServer.address() as AddressInfo).port}/`;
+/**
+ * Serves a build as immutable, as a phone's bundle is. With revalidation,
+ * Chromium rebuilds its code cache during every second or third launch.
+ */
+export const servePreview = async (config: InlineConfig) => {
+  const server = await preview({
+    ...config,
+    configFile: VITE_CONFIG_FILE,
+    preview: {
+      ...config.preview,
+      port: 0,
+      headers: { 'Cache-Control': 'max-age=86400, immutable' },
+    },
+  });
+  const { port } = server.httpServer.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}/`, stop: () => server.close() };
+};
 
 const startDevServer = () =>
   new Promise<{ apiUrl: string; stop(): void }>((resolveServer, reject) => {
@@ -39,14 +55,13 @@ const startDevServer = () =>
 /** Starts the real server on its own schema, and the built preview in front of it. */
 export const startStack = async () => {
   const { apiUrl, stop } = await startDevServer();
-  const previewServer = await preview({
-    configFile: VITE_CONFIG_FILE,
-    preview: { port: 0, proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
+  const previewServer = await servePreview({
+    preview: { proxy: { '/v1/': apiUrl, '/dev/': apiUrl } },
   });
   return {
-    url: getPreviewUrl(previewServer),
+    url: previewServer.url,
     stop: async () => {
-      await previewServer.close();
+      await previewServer.stop();
       stop();
     },
   };
