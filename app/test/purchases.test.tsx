@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '@tidemark/core';
 import { AccessibilityInfo, StatusBar } from 'react-native';
 import { selectEntitlement } from '../src/store/selectors';
 import { launchApp, pressControl, runAndSettle } from './support/launchApp';

@@ -142,14 +142,19 @@ describe('applyStoreAnswer', () => {
 describe('clampFutureTimes', () => {
   it('moves a trial that began under a fast clock to the server time', () => {
     expect(
-      clampFutureTimes({ ...TRIAL, trialStart: 3650 * DAY_MS }, DAY_MS)
-        .trialStart,
+      clampFutureTimes(
+        { ...TRIAL, trialStart: 3650 * DAY_MS },
+        { serverTime: DAY_MS, deviceTime: DAY_MS },
+      ).trialStart,
     ).toBe(DAY_MS);
   });
 
   it('keeps the trial start for a slightly older cached response', () => {
     expect(
-      clampFutureTimes({ ...TRIAL, trialStart: HOUR_MS }, 0).trialStart,
+      clampFutureTimes(
+        { ...TRIAL, trialStart: HOUR_MS },
+        { serverTime: 0, deviceTime: HOUR_MS },
+      ).trialStart,
     ).toBe(HOUR_MS);
   });
 });

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@tidemark/core';
 import type { Plan, Purchase } from '../types/billing.types';
+import type { ClockReading } from './time';
 
 const TRIAL_DAYS = 7;
 const STORE_GRACE_MS = 14 * DAY_MS;
@@ -103,23 +104,25 @@ export const applyStoreAnswer = (
   };
 };
 
+/** The day's tolerance covers a cached response's older Date header. */
+const clampTime = (time: number, maxTime: number) =>
+  time > maxTime + DAY_MS ? maxTime : time;
+
 /**
- * Moves times written under a fast clock back to `serverTime`. The day's
- * tolerance covers a cached response's older Date header.
+ * Moves times written under a fast clock back to `serverTime`. The store's
+ * answers move only once `deviceTime` is corrected, or they would look overdue.
  */
 export const clampFutureTimes = (
   record: EntitlementRecord,
-  serverTime: number,
+  { serverTime, deviceTime }: ClockReading,
 ): EntitlementRecord => {
-  const clampTime = (time: number) =>
-    time > serverTime + DAY_MS ? serverTime : time;
+  const { trialStart, verifiedAt, missingSince } = record;
+  const now = Math.max(serverTime, deviceTime);
   return {
     ...record,
-    trialStart:
-      record.trialStart === null ? null : clampTime(record.trialStart),
-    verifiedAt: clampTime(record.verifiedAt),
-    missingSince:
-      record.missingSince === null ? null : clampTime(record.missingSince),
+    trialStart: trialStart === null ? null : clampTime(trialStart, serverTime),
+    verifiedAt: clampTime(verifiedAt, now),
+    missingSince: missingSince === null ? null : clampTime(missingSince, now),
   };
 };
 

@@ -5,6 +5,12 @@ const STALE_AFTER_MS = 48 * HOUR_MS;
 const QUIET_START_HOUR = 22;
 const QUIET_END_HOUR = 7;
 
+/** Both clocks when a response arrived, in epoch ms. */
+export interface ClockReading {
+  serverTime: number;
+  deviceTime: number;
+}
+
 export const toLocalDate = (epochMs: number): CalendarDate =>
   moment(epochMs).locale('en').format('YYYY-MM-DD');
 

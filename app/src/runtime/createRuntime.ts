@@ -89,7 +89,9 @@ export const createRuntime = (services: Services) => {
     updateClock();
 
     feed.onServerTime(serverTime =>
-      store.dispatch(recordServerTime(serverTime)),
+      store.dispatch(
+        recordServerTime({ serverTime, deviceTime: device.getTime() }),
+      ),
     );
     push.onMessage(message => store.dispatch(receivePushMessage(message)));
     billing.onPurchase(purchase => recordPurchase(context, purchase));

@@ -83,7 +83,7 @@ export const placesSlice = createSlice({
           appendPlace(state, action);
         }
       })
-      .addCase(recordServerTime, (state, { payload: serverTime }) => {
+      .addCase(recordServerTime, (state, { payload: { serverTime } }) => {
         // A day written under a fast clock would hold back every recap.
         for (const place of state.items) {
           if (place.followedSince > toLocalDate(serverTime + DAY_MS)) {
