@@ -29,7 +29,7 @@ export const ScreenLayout = ({
   const { t } = useLocale();
   const palette = usePalette();
   const hasSaveError = useHasSaveError();
-  // The tap that opens a screen renders only its bars. No tap opens Home.
+  // The tap that opens a screen renders only its bars. Launch renders all of Home.
   const isContentMounted = useDeferredValue(true, tab === 'Home');
   return (
     <KeyboardAvoidingView
