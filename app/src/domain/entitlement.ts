@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tidemark/core';
 import type { Plan, Purchase } from '../types/billing.types';
-import type { ClockReading } from './time';
+import { getEffectiveTime, type ClockReading } from './time';
 
 const TRIAL_DAYS = 7;
 const STORE_GRACE_MS = 14 * DAY_MS;
@@ -117,7 +117,7 @@ export const clampFutureTimes = (
   { serverTime, deviceTime }: ClockReading,
 ): EntitlementRecord => {
   const { trialStart, verifiedAt, missingSince } = record;
-  const now = Math.max(serverTime, deviceTime);
+  const now = getEffectiveTime({ serverTime, deviceTime });
   return {
     ...record,
     trialStart: trialStart === null ? null : clampTime(trialStart, serverTime),

@@ -5,11 +5,17 @@ const STALE_AFTER_MS = 48 * HOUR_MS;
 const QUIET_START_HOUR = 22;
 const QUIET_END_HOUR = 7;
 
-/** Both clocks when a response arrived, in epoch ms. */
+/** The last server time seen and the phone's time, in epoch ms. */
 export interface ClockReading {
   serverTime: number;
   deviceTime: number;
 }
+
+/** `serverTime` is a floor, so setting the phone's clock back gains nothing. */
+export const getEffectiveTime = ({
+  serverTime,
+  deviceTime,
+}: ClockReading): number => Math.max(serverTime, deviceTime);
 
 export const toLocalDate = (epochMs: number): CalendarDate =>
   moment(epochMs).locale('en').format('YYYY-MM-DD');

@@ -1,10 +1,10 @@
 import { toUtcDate } from '@tidemark/core';
 import { getEntitlement } from '../domain/entitlement';
+import { getEffectiveTime } from '../domain/time';
 import type { RootState } from './rootReducer';
 
-/** The last server time is a floor, so setting the phone's clock back gains nothing. */
 export const selectNow = (state: RootState, deviceTime = state.device.time) =>
-  Math.max(deviceTime, state.clock.lastServerTime);
+  getEffectiveTime({ serverTime: state.clock.lastServerTime, deviceTime });
 
 export const selectUtcToday = (state: RootState) => toUtcDate(selectNow(state));
 
