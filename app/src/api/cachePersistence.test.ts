@@ -1,3 +1,4 @@
+import { createTestPhone } from '../../test/support/testPhone';
 import { CACHE_STORAGE_KEYS } from '../runtime/storageKeys';
 import { createCachePersistence } from './cachePersistence';
 import { createQueryClient } from './queries';
@@ -7,28 +8,22 @@ const BERLIN_KEY = ['history', 'DE-BE'];
 
 /** A new process whose stored history cache has not been read. */
 const createUnreadCache = () => {
-  const storedItems = new Map([
-    [
-      CACHE_STORAGE_KEYS.history,
-      JSON.stringify({
-        version: 1,
-        entries: [
-          [BAVARIA_KEY, 'stored'],
-          [BERLIN_KEY, 'stored'],
-        ],
-      }),
-    ],
-  ]);
-  const storage = {
-    getItem: async key => storedItems.get(key) ?? null,
-    setItem: jest.fn(async (key, value) => storedItems.set(key, value)),
-    removeItem: async key => storedItems.delete(key),
-  };
+  const { device, storedItems } = createTestPhone();
+  storedItems.set(
+    CACHE_STORAGE_KEYS.history,
+    JSON.stringify({
+      version: 1,
+      entries: [
+        [BAVARIA_KEY, 'stored'],
+        [BERLIN_KEY, 'stored'],
+      ],
+    }),
+  );
   const queryClient = createQueryClient();
   return {
-    ...createCachePersistence(queryClient, { storage }),
+    ...createCachePersistence(queryClient, device),
     queryClient,
-    storage,
+    setItem: jest.spyOn(device.storage, 'setItem'),
     storedItems,
     fetchBavaria: () =>
       queryClient.fetchQuery({
@@ -42,7 +37,7 @@ it('does not write what it has just restored', async () => {
   const cache = createUnreadCache();
   await cache.restoreCache();
   await cache.flushCache();
-  expect(cache.storage.setItem).not.toHaveBeenCalled();
+  expect(cache.setItem).not.toHaveBeenCalled();
 });
 
 it('marks a restored entry as stale', async () => {
